@@ -1,0 +1,6 @@
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['build/', 'test-results/'],
+  overrides: [{ files: ['*.mts'], parser: '@typescript-eslint/parser' }],
+};

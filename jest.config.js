@@ -1,0 +1,19 @@
+module.exports = {
+  projects: [
+    {
+      displayName: 'plain',
+      testMatch: ['<rootDir>/test/{content,rules,store,media}/**/*.test.ts'],
+      transformIgnorePatterns: ['node_modules/(?!uuid)'],
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transformIgnorePatterns: [
+        'node_modules/(?!react-native|@react-native|@react-navigation|@reduxjs|@sayem314|immer|react-redux|uuid)',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,3 @@
+export * from './blockLook';
+export * from './textWidth';
+export * from './tokens';
