@@ -1,4 +1,11 @@
-import type { Strategy, StrategyId } from './types';
+export type StrategyId = 'swing' | 'capitals' | 'extend' | 'blocks' | 'derive';
+
+export type Strategy = {
+  id: StrategyId;
+  title: string;
+  order: number;
+  picture: string;
+};
 
 export const SETS_PER_TOPIC = 5;
 

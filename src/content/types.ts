@@ -1,3 +1,5 @@
+import type { TopicId } from './topics';
+
 export type BlockRole = 'prefix' | 'stem' | 'link' | 'suffix' | 'ending';
 
 export type Block = { text: string; role: BlockRole };
@@ -12,15 +14,6 @@ export type Word = {
   plural?: string;
   /** A Fluent Emoji Flat name. */
   picture?: string;
-};
-
-export type StrategyId = 'swing' | 'capitals' | 'extend' | 'blocks' | 'derive';
-
-export type Strategy = {
-  id: StrategyId;
-  title: string;
-  order: number;
-  picture: string;
 };
 
 /** What the rules can tell from a typed word. */
@@ -72,6 +65,9 @@ export type Piece = {
 
 /** Stands for the missing part in a task's `line`. */
 export const GAP = '_';
+
+/** In `reasons`: the right tiles, laid in a wrong order. */
+export const WRONG_ORDER = '(order)';
 
 type Shapes = {
   markKings: {
@@ -145,7 +141,7 @@ export type Draft<Type extends TaskType = TaskType> = {
 export type Task<Type extends TaskType = TaskType> = {
   [T in Type]: Draft<T> & {
     id: string;
-    topicId: string;
+    topicId: TopicId;
     setNo: number;
     round: number;
   };

@@ -1,0 +1,3 @@
+import type { SetDraft } from '../types';
+
+export default (): SetDraft[] => [];
