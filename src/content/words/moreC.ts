@@ -1,1 +1,3 @@
-export default () => [];
+import { noun } from './entries';
+
+export default () => [noun('das Ba-by', 'Ba-bys', 'baby')];
