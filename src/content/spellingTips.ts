@@ -88,6 +88,10 @@ export const spellingTips = {
     'ending',
     'Der Stamm zischt schon, darum ist die Endung hier kürzer.',
   ),
+  endingLikeHuepft: reason(
+    'ending',
+    'Die Endung schreibst du genauso wie in ‚er hüpft‘.',
+  ),
   endingNeverChanges: reason(
     'ending',
     'Prüfe die Endung. Diesen Baustein schreibst du immer gleich.',
@@ -122,6 +126,7 @@ export const spellingTips = {
     'extend',
     'Hänge ein e an und schwinge weiter: Hörst du g oder ch?',
   ),
+  extendAnyWord: reason('extend', 'Hier hilft Weiterschwingen.'),
 
   deriveFromA: reason(
     'derive',
@@ -155,6 +160,10 @@ export const spellingTips = {
     'derive',
     'Findest du kein verwandtes Wort mit au, schreibst du meistens eu.',
   ),
+  deriveAnyWord: reason(
+    'derive',
+    'Hier hilft Ableiten: Suche verwandte Wörter.',
+  ),
 
   doubleBetweenSyllables: reason(
     'double',
@@ -168,6 +177,10 @@ export const spellingTips = {
   doubleInVerb: reason(
     'double',
     'Schwinge die Wir-Form, dann hörst du den ganzen Stamm.',
+  ),
+  doubleAfterShortKing: reason(
+    'double',
+    'Der König klingt kurz. Was heißt das für den Buchstaben danach?',
   ),
   doubleInFirstPart: reason('double', extendFirstPart),
   doubleInMiddlePart: reason('double', extendMiddlePart),
@@ -185,20 +198,21 @@ export const spellingTips = {
     'double',
     'Schwinge langsam: Hörst du deinen doppelten Buchstaben zweimal?',
   ),
+  doubleAnyWord: reason(
+    'double',
+    'Hier hilft Schwingen. Achte dabei auf jeden Laut.',
+  ),
 
   kingInSecondSyllable: reason(
     'king',
     'Schwinge das Wort, denn auch die zweite Silbe braucht einen König.',
   ),
   kingsToCount: reason('king', 'Schwinge das Wort: Wie viele Könige hörst du?'),
-  kingLikeBiber: reason(
+  kingSoundsLikeA: reason(
     'king',
-    'Du hörst ein a, aber du schreibst es wie am Ende von ‚Biber‘.',
+    'Du hörst ein a, aber du schreibst es wie am Ende von ‚super‘.',
   ),
-  kingLikeTiger: reason(
-    'king',
-    'Es klingt wie a, doch du schreibst es wie am Ende von ‚Tiger‘.',
-  ),
+  kingInEverySyllable: reason('king', 'Prüfe in jeder Silbe den Selbstlaut.'),
 
   smallThingChangesKing: reason(
     'other',

@@ -1,5 +1,6 @@
 import { textOf } from '../../content/blocks';
-import type { Block, Reason } from '../../content/types';
+import { spellingTips as tips } from '../../content/spellingTips';
+import type { Block, MistakeKind, Reason } from '../../content/types';
 import { diagnoseCapitals } from './capitals';
 import { explain } from './explain';
 import { partsOf } from './shape';
@@ -26,9 +27,25 @@ const rules = [
   silentHSlips,
 ];
 
-function givesAway({ tip }: Reason, word: string): boolean {
-  const text = tip.toLowerCase();
-  return text.includes(word) && text.split(/[^a-zäöüß]/).includes(word);
+/** For a word that its own tip would give away, such as lachst or König. */
+const spareTips: Partial<Record<MistakeKind, Reason>> = {
+  joint: tips.jointBetweenBlocks,
+  prefix: tips.prefixNeverChanges,
+  ending: tips.endingMustFit,
+  extend: tips.extendAnyWord,
+  derive: tips.deriveAnyWord,
+  double: tips.doubleAnyWord,
+  king: tips.kingInEverySyllable,
+};
+
+function withoutGivingAway(word: string, reason: Reason): Reason | null {
+  const keepsSecret = (candidate?: Reason) =>
+    candidate &&
+    !candidate.tip
+      .toLowerCase()
+      .split(/[^a-zäöüß]+/)
+      .some(said => said.startsWith(word));
+  return [reason, spareTips[reason.kind]].find(keepsSecret) ?? null;
 }
 
 /**
@@ -47,13 +64,13 @@ export function diagnoseSpelling(
     return diagnoseCapitals(parts, typed, true);
   }
 
-  const likely = rules
-    .flatMap(rule => parts.flatMap(rule))
-    .filter(slip => !givesAway(slip.reason, word));
+  const likely = rules.flatMap(rule => parts.flatMap(rule));
   const made = explain(word, letters, likely);
   if (!made) {
     return null;
   }
   const mostUseful = likely.find(slip => made.includes(slip));
-  return mostUseful?.reason ?? diagnoseCapitals(parts, typed, false);
+  return mostUseful
+    ? withoutGivingAway(word, mostUseful.reason)
+    : diagnoseCapitals(parts, typed, false);
 }

@@ -23,8 +23,10 @@ export const hasCapital = (text: string) => text !== text.toLowerCase();
 
 export const isStem = ({ role }: Block) => role === 'stem';
 
-export const makesSmall = ({ role, text }: Block) =>
-  role === 'suffix' && /^(chen|lein)$/.test(text);
+export const beginsWithVowel = ({ text }: Block) => /^[aeiouäöü]/.test(text);
+
+export const makesSmall = (block?: Block) =>
+  block?.role === 'suffix' && /^(chen|lein)$/.test(block.text);
 
 export function partsOf(blocks: Block[]): Part[] {
   const inNoun = hasCapital(textOf(blocks).charAt(0));
@@ -53,7 +55,7 @@ export function extensionOf(part: Part): Extension | null {
   const { before, after, inNoun } = part;
   const next = after[0];
   const beginsWord = next?.role === 'stem' || next?.role === 'prefix';
-  if (next && !beginsWord && /^[aeiouäöü]/.test(next.text)) {
+  if (next && !beginsWord && beginsWithVowel(next)) {
     return null;
   }
   if (isBeforeVerbEnding(part)) {

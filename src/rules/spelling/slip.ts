@@ -7,7 +7,12 @@ export type Slip = {
   to: number;
   written: string;
   reason: Reason;
+  /** Together with a typo, such a slip is more likely another word. */
+  changesSound?: boolean;
 };
+
+export const changingSound = (slips: Slip[]): Slip[] =>
+  slips.map(slip => ({ ...slip, changesSound: true }));
 
 /** One slip for each wrong spelling, wherever `letters` matches in the part. */
 export function slipsAt(

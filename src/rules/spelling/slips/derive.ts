@@ -3,7 +3,7 @@ import { isBeforeVerbEnding, isStem, makesSmall, type Part } from '../shape';
 import { slipsAt, type Slip } from '../slip';
 
 function relativeTips(part: Part) {
-  if (part.after.slice(0, 1).some(makesSmall)) {
+  if (makesSmall(part.after[0])) {
     return { a: tips.deriveSmallThingFromA, au: tips.deriveSmallThingFromAu };
   }
   return isBeforeVerbEnding(part)
@@ -11,7 +11,7 @@ function relativeTips(part: Part) {
     : { a: tips.deriveFromA, au: tips.deriveFromAu };
 }
 
-/** e for ä, eu for äu, or the other way round: fehrt, Beume, Bäutel. */
+/** e for ä, eu for äu, or the other way round: fehrt, Beume, Zält. */
 export function deriveSlips(part: Part): Slip[] {
   if (!isStem(part)) {
     return [];

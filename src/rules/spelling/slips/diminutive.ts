@@ -12,7 +12,7 @@ export function diminutiveSlips(part: Part): Slip[] {
       ...slipsAt(part, /^ch/g, ['sch', 'j'], tips.smallThingBeginsWithCh),
     ];
   }
-  return part.after.slice(0, 1).some(makesSmall)
+  return makesSmall(part.after[0])
     ? slipsAt(part, /[äöü]/g, withoutDots, tips.smallThingChangesKing)
     : [];
 }

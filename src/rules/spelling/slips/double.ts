@@ -18,6 +18,14 @@ const tipByExtension: Record<Extension, Reason> = {
   beforeSuffix: tips.doubleBeforeSuffix,
 };
 
+function tipAtEnd({ text }: Part, extension: Extension | null): Reason {
+  // The Wir-Form of these two has no double: wir nehmen, wir treten.
+  if (extension === 'verb' && /^(nimm|tritt)$/.test(text)) {
+    return tips.doubleAfterShortKing;
+  }
+  return extension ? tipByExtension[extension] : tips.doubleBetweenSyllables;
+}
+
 const halved = (pair: string) => [pair[1]];
 
 const doubled = (letter: string) => [
@@ -35,12 +43,7 @@ export function doubleSlips(part: Part): Slip[] {
     next?.role === 'ending' && next.text.startsWith('te');
   return [
     ...slipsAt(part, DOUBLE_INSIDE, halved, tips.doubleBetweenSyllables),
-    ...slipsAt(
-      part,
-      DOUBLE_AT_END,
-      halved,
-      extension ? tipByExtension[extension] : tips.doubleBetweenSyllables,
-    ),
+    ...slipsAt(part, DOUBLE_AT_END, halved, tipAtEnd(part, extension)),
     ...(sharedWithEnding
       ? slipsAt(part, /t$/g, [''], tips.doubleBetweenSyllables)
       : []),

@@ -1,14 +1,20 @@
 import { spellingTips as tips } from '../../../content/spellingTips';
 import type { Part } from '../shape';
-import { slipsAt, type Slip } from '../slip';
+import { changingSound, slipsAt, type Slip } from '../slip';
 
 const VERB_ENDINGS = ['e', 'st', 't', 'en', 'est', 'et'];
+const SOUNDS_LIKE_T = ['d', 'dt', 'tt'];
 
 /** The same ending without its e is not among them: badt lacks a king. */
 const otherEndings = (right: string) =>
   VERB_ENDINGS.filter(other => other !== right && `e${other}` !== right);
 
-/** A misspelt ending or another person's: weind, du malt, du heißst. */
+const withoutSOrT = (right: string) => [
+  right.replace('s', ''),
+  right.replace('t', ''),
+];
+
+/** A misspelt ending or another person's: spield, du malt, du heißst. */
 export function endingSlips(part: Part): Slip[] {
   const { role, before, inNoun } = part;
   if (role !== 'ending' || inNoun) {
@@ -19,14 +25,12 @@ export function endingSlips(part: Part): Slip[] {
     ...(hisses
       ? slipsAt(part, /^t$/g, ['st', 'est'], tips.endingAfterHiss)
       : []),
-    ...slipsAt(
-      part,
-      /^e?st$/g,
-      right => [right.replace('s', ''), right.replace('t', '')],
-      tips.endingAfterDu,
-    ),
-    ...slipsAt(part, /t/g, ['d', 'dt', 'tt'], tips.endingNeverChanges),
-    ...slipsAt(part, /^(e?s?t|en?)$/g, otherEndings, tips.endingMustFit),
-    ...slipsAt(part, /t$/g, [''], tips.endingMustFit),
+    ...slipsAt(part, /^t$/g, SOUNDS_LIKE_T, tips.endingLikeHuepft),
+    ...slipsAt(part, /t/g, SOUNDS_LIKE_T, tips.endingNeverChanges),
+    ...changingSound([
+      ...slipsAt(part, /^e?st$/g, withoutSOrT, tips.endingAfterDu),
+      ...slipsAt(part, /^(e?s?t|en?)$/g, otherEndings, tips.endingMustFit),
+      ...slipsAt(part, /t$/g, [''], tips.endingMustFit),
+    ]),
   ];
 }

@@ -1,6 +1,6 @@
 import { spellingTips as tips } from '../../../content/spellingTips';
 import type { Part } from '../shape';
-import { slipsAt, type Slip } from '../slip';
+import { changingSound, slipsAt, type Slip } from '../slip';
 
 const KING = /ei|ai|au|eu|äu|ie|aa|ee|oo|[aeioäöüy]|(?<!q)u/g;
 
@@ -9,7 +9,7 @@ const WEAK_ER_IN_STEM =
   /(?<=[aeiouäöü].*[^i]|ei)er(?![aeiouäöü])|(?<=^[vz])er(?=.+[aeiouäöü])/g;
 const WEAK_ER_ELSEWHERE = /(?<!i)er/g;
 
-/** A syllable without its vowel, or with a for er: maln, badt, Kinda. */
+/** A syllable without its vowel, or with a for er: maln, badt, Tella. */
 export function kingSlips(part: Part): Slip[] {
   const kingsBefore = part.before.flatMap(
     ({ text }) => text.match(KING) ?? [],
@@ -27,8 +27,7 @@ export function kingSlips(part: Part): Slip[] {
       ...slip,
       reason: tips.kingInSecondSyllable,
     })),
-    ...missing,
-    ...slipsAt(part, weakEr, ['a', 'ar'], tips.kingLikeBiber),
-    ...slipsAt(part, weakEr, ['a', 'ar'], tips.kingLikeTiger),
+    ...changingSound(missing),
+    ...slipsAt(part, weakEr, ['a', 'ar'], tips.kingSoundsLikeA),
   ];
 }

@@ -2,7 +2,7 @@ import { spellingTips as tips } from '../../../content/spellingTips';
 import type { Part } from '../shape';
 import { slipsAt, type Slip } from '../slip';
 
-/** A prefix written as it sounds: ferkaufen, vakaufen, apholen, endlaufen. */
+/** A prefix written as it sounds: ferkaufen, vakaufen, apholen. */
 export function prefixSlips(part: Part): Slip[] {
   if (part.role !== 'prefix') {
     return [];
