@@ -19,8 +19,8 @@ function isHard(sum: Sum): boolean {
 }
 
 /** Its result differs from the previous sum's, so repeating a guess fails. */
-export function newSum(previous?: Sum, random = Math.random): Sum {
-  const twoDigits = () => 10 + Math.floor(random() * 90);
+export function newSum(previous?: Sum): Sum {
+  const twoDigits = () => 10 + Math.floor(Math.random() * 90);
   let sum: Sum;
   do {
     sum = [twoDigits(), twoDigits()];

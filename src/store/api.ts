@@ -26,6 +26,11 @@ function viaStore<Arg, Data>(call: (store: Store, arg: Arg) => Promise<Data>) {
   };
 }
 
+/** RTK Query takes `undefined` for a missing answer, so a write gives null. */
+function writeViaStore<Arg>(call: (store: Store, arg: Arg) => Promise<void>) {
+  return viaStore((store, arg: Arg) => call(store, arg).then(() => null));
+}
+
 export const api = createApi({
   baseQuery: fakeBaseQuery<{ fault: Fault }>(),
   tagTypes: ['Profiles', 'Progress', 'Evaluation', 'Settings'],
@@ -55,36 +60,40 @@ export const api = createApi({
       queryFn: viaStore(store => store.getGate()),
     }),
 
-    addProfile: build.mutation<void, Profile>({
-      queryFn: viaStore((store, profile) => store.addProfile(profile)),
+    addProfile: build.mutation<null, Profile>({
+      queryFn: writeViaStore((store, profile) => store.addProfile(profile)),
       invalidatesTags: ['Profiles'],
     }),
-    updateProfile: build.mutation<void, ProfileChange>({
-      queryFn: viaStore((store, change) => store.updateProfile(change)),
+    updateProfile: build.mutation<null, ProfileChange>({
+      queryFn: writeViaStore((store, change) => store.updateProfile(change)),
       invalidatesTags: ['Profiles'],
     }),
-    deleteProfile: build.mutation<void, string>({
-      queryFn: viaStore((store, profileId) => store.deleteProfile(profileId)),
+    deleteProfile: build.mutation<null, string>({
+      queryFn: writeViaStore((store, profileId) =>
+        store.deleteProfile(profileId),
+      ),
       invalidatesTags: ['Profiles', 'Progress', 'Evaluation'],
     }),
-    resetProgress: build.mutation<void, string>({
-      queryFn: viaStore((store, profileId) => store.resetProgress(profileId)),
+    resetProgress: build.mutation<null, string>({
+      queryFn: writeViaStore((store, profileId) =>
+        store.resetProgress(profileId),
+      ),
       invalidatesTags: ['Progress', 'Evaluation'],
     }),
-    saveAttempt: build.mutation<void, Attempt>({
-      queryFn: viaStore((store, attempt) => store.saveAttempt(attempt)),
+    saveAttempt: build.mutation<null, Attempt>({
+      queryFn: writeViaStore((store, attempt) => store.saveAttempt(attempt)),
       invalidatesTags: ['Evaluation'],
     }),
     finishSet: build.mutation<PlayOutcome, Play>({
       queryFn: viaStore((store, play) => store.saveSetResult(play)),
       invalidatesTags: ['Progress', 'Evaluation'],
     }),
-    markVideoWatched: build.mutation<void, VideoView>({
-      queryFn: viaStore((store, view) => store.markVideoWatched(view)),
+    markVideoWatched: build.mutation<null, VideoView>({
+      queryFn: writeViaStore((store, view) => store.markVideoWatched(view)),
       invalidatesTags: ['Progress'],
     }),
-    changeSettings: build.mutation<void, Partial<Settings>>({
-      queryFn: viaStore((store, change) => store.setSettings(change)),
+    changeSettings: build.mutation<null, Partial<Settings>>({
+      queryFn: writeViaStore((store, change) => store.setSettings(change)),
       // A switch moves at once; the refresh puts it back if the write fails.
       onQueryStarted(change, { dispatch }) {
         dispatch(
@@ -96,8 +105,8 @@ export const api = createApi({
       },
       invalidatesTags: ['Settings'],
     }),
-    changeGate: build.mutation<void, GateState>({
-      queryFn: viaStore((store, gate) => store.setGate(gate)),
+    changeGate: build.mutation<null, GateState>({
+      queryFn: writeViaStore((store, gate) => store.setGate(gate)),
       // Never undone: a strike counts even if it cannot be written.
       onQueryStarted(gate, { dispatch }) {
         dispatch(api.util.updateQueryData('gate', undefined, () => gate));

@@ -8,7 +8,7 @@ import { collections, collectionsOf } from './collections';
 import { createDatabase, replacing, type KeyValueStorage } from './database';
 import { createEraser } from './eraser';
 import { ReadFailed, StoreError, WriteFailed } from './errors';
-import { createRetryGuard } from './retryGuard';
+import { guardRetries } from './guardRetries';
 import {
   attemptSchema,
   gateSchema,
@@ -25,7 +25,6 @@ const REMEMBERED_PLAYS = 20;
 export function createStore(storage: KeyValueStorage): Store {
   const database = createDatabase(storage);
   const eraser = createEraser(database);
-  const retries = createRetryGuard();
   let queue: Promise<unknown> = Promise.resolve();
 
   function queued(Failure: typeof ReadFailed | typeof WriteFailed) {
@@ -63,10 +62,6 @@ export function createStore(storage: KeyValueStorage): Store {
     await database.write(replacing(collections.profiles, [...byId.values()]));
   }
 
-  async function isWanted(profileId: string, writeId: string) {
-    return retries.admits(profileId, writeId) && findProfile(profileId);
-  }
-
   async function getProgress(profileId: string): Promise<Progress> {
     const own = collectionsOf(profileId);
     return {
@@ -80,7 +75,7 @@ export function createStore(storage: KeyValueStorage): Store {
     return (await database.rows(collections.settings))[0] ?? defaultSettings;
   }
 
-  return {
+  return guardRetries({
     listProfiles: reading(listProfiles),
     getProgress: reading(getProgress),
     listAttempts: reading(profileId => readAttempts(database, profileId)),
@@ -89,11 +84,7 @@ export function createStore(storage: KeyValueStorage): Store {
       async () => (await database.rows(collections.gate))[0] ?? clearGate,
     ),
 
-    addProfile: writing(async profile => {
-      if (retries.admits(profile.id, 'profile')) {
-        await putProfile(profile);
-      }
-    }),
+    addProfile: writing(putProfile),
 
     updateProfile: writing(async change => {
       const profile = await findProfile(change.id);
@@ -103,25 +94,21 @@ export function createStore(storage: KeyValueStorage): Store {
     }),
 
     deleteProfile: writing(async profileId => {
-      retries.noteReset(profileId);
       const rest = (await listProfiles()).filter(({ id }) => id !== profileId);
       await eraser.erase(profileId, replacing(collections.profiles, rest));
     }),
 
-    resetProgress: writing(async profileId => {
-      retries.noteReset(profileId);
-      await eraser.erase(profileId);
-    }),
+    resetProgress: writing(profileId => eraser.erase(profileId)),
 
     saveAttempt: writing(async attempt => {
-      if (await isWanted(attempt.profileId, attempt.id)) {
+      if (await findProfile(attempt.profileId)) {
         await appendAttempt(database, attemptSchema.parse(attempt));
       }
     }),
 
     saveSetResult: writing(async play => {
       const { playId, profileId } = playSchema.parse(play);
-      if (!(await isWanted(profileId, playId))) {
+      if (!(await findProfile(profileId))) {
         return { newTrophyIds: [] };
       }
       const own = collectionsOf(profileId);
@@ -139,8 +126,8 @@ export function createStore(storage: KeyValueStorage): Store {
     }),
 
     markVideoWatched: writing(async view => {
-      const { profileId, topicId, watchedAt } = view;
-      if (await isWanted(profileId, `${topicId}@${watchedAt}`)) {
+      const { profileId } = view;
+      if (await findProfile(profileId)) {
         const own = collectionsOf(profileId);
         const before = await getProgress(profileId);
         const { views, awards } = withView(before, viewSchema.parse(view));
@@ -159,5 +146,5 @@ export function createStore(storage: KeyValueStorage): Store {
     setGate: writing(gate =>
       database.write(replacing(collections.gate, [gateSchema.parse(gate)])),
     ),
-  };
+  });
 }

@@ -12,7 +12,7 @@ import {
 } from '../../src/rules/records';
 import { trophyIdsOfPlay } from '../../src/rules/trophies';
 import { ReadFailed, StoreError, WriteFailed } from '../../src/store/errors';
-import { createRetryGuard } from '../../src/store/retryGuard';
+import { guardRetries } from '../../src/store/guardRetries';
 import { attemptSchema, profileSchema } from '../../src/store/schemas';
 import type { ProfileChange, Store } from '../../src/store/Store';
 
@@ -31,57 +31,57 @@ export class MemoryStore implements Store {
   private children = new Map<string, Child>();
   private settings = defaultSettings;
   private gate = clearGate;
-  private retries = createRetryGuard();
   private nextWriteFails = false;
+
+  constructor() {
+    Object.assign(this, guardRetries({ ...this }));
+  }
 
   failNextWrite() {
     this.nextWriteFails = true;
   }
 
-  async listProfiles() {
+  listProfiles = async () => {
     return this.read([...this.children.values()].map(child => child.profile));
-  }
+  };
 
-  async addProfile(profile: Profile) {
-    const wanted = this.retries.admits(profile.id, 'profile');
+  addProfile = async (profile: Profile) => {
     this.beginWrite();
-    if (wanted) {
-      this.putProfile(profile);
-    }
-  }
+    this.putProfile(profile);
+  };
 
-  async updateProfile(change: ProfileChange) {
+  updateProfile = async (change: ProfileChange) => {
     this.beginWrite();
     const child = this.children.get(change.id);
     if (child) {
       this.putProfile({ ...child.profile, ...change });
     }
-  }
+  };
 
-  async deleteProfile(profileId: string) {
+  deleteProfile = async (profileId: string) => {
     this.erase(profileId);
     this.children.delete(profileId);
-  }
+  };
 
-  async resetProgress(profileId: string) {
+  resetProgress = async (profileId: string) => {
     this.erase(profileId);
-  }
+  };
 
-  async getProgress(profileId: string) {
+  getProgress = async (profileId: string) => {
     return this.read(this.recordsOf(profileId).progress);
-  }
+  };
 
-  async listAttempts(profileId: string) {
+  listAttempts = async (profileId: string) => {
     return this.read([...this.recordsOf(profileId).attempts.values()]);
-  }
+  };
 
-  async saveAttempt(attempt: Attempt) {
-    const child = this.childToWrite(attempt.profileId, attempt.id);
+  saveAttempt = async (attempt: Attempt) => {
+    const child = this.childToWrite(attempt.profileId);
     child?.attempts.set(attempt.id, attemptSchema.parse(attempt));
-  }
+  };
 
-  async saveSetResult(play: Play) {
-    const child = this.childToWrite(play.profileId, play.playId);
+  saveSetResult = async (play: Play) => {
+    const child = this.childToWrite(play.profileId);
     if (child && !child.playIds.has(play.playId)) {
       child.playIds.add(play.playId);
       child.progress = withPlay(child.progress, play);
@@ -89,32 +89,32 @@ export class MemoryStore implements Store {
     return {
       newTrophyIds: child ? trophyIdsOfPlay(child.progress, play.playId) : [],
     };
-  }
+  };
 
-  async markVideoWatched(view: VideoView) {
-    const child = this.childToWrite(view.profileId, JSON.stringify(view));
+  markVideoWatched = async (view: VideoView) => {
+    const child = this.childToWrite(view.profileId);
     if (child) {
       child.progress = withView(child.progress, view);
     }
-  }
+  };
 
-  async getSettings() {
+  getSettings = async () => {
     return this.read(this.settings);
-  }
+  };
 
-  async setSettings(change: Partial<Settings>) {
+  setSettings = async (change: Partial<Settings>) => {
     this.beginWrite();
     this.settings = { ...this.settings, ...change };
-  }
+  };
 
-  async getGate() {
+  getGate = async () => {
     return this.read(this.gate);
-  }
+  };
 
-  async setGate(gate: GateState) {
+  setGate = async (gate: GateState) => {
     this.beginWrite();
     this.gate = gate;
-  }
+  };
 
   private read<Data>(data: Data): Data {
     if (this.failReads) {
@@ -134,10 +134,9 @@ export class MemoryStore implements Store {
     return this.children.get(profileId) ?? noRecords();
   }
 
-  private childToWrite(profileId: string, writeId: string) {
-    const wanted = this.retries.admits(profileId, writeId);
+  private childToWrite(profileId: string) {
     this.beginWrite();
-    return wanted ? this.children.get(profileId) : undefined;
+    return this.children.get(profileId);
   }
 
   private putProfile(draft: Profile) {
@@ -152,7 +151,6 @@ export class MemoryStore implements Store {
 
   private erase(profileId: string) {
     this.beginWrite();
-    this.retries.noteReset(profileId);
     Object.assign(this.recordsOf(profileId), noRecords());
   }
 }
