@@ -20,6 +20,7 @@ const findSingular = related({
 const findRelative = related({
   prompt: 'Welches Wort ist verwandt?',
   hint: 'Verwandte Wörter klingen ähnlich, und ihre Bedeutung gehört zusammen.',
+  spoken: true,
 });
 const join = pairs({
   prompt: 'Verbinde die verwandten Wörter.',
@@ -32,7 +33,7 @@ const fillPlural = gap({
 const fill = gap({ prompt: 'Fehlt ä oder e?', hint: rule });
 const group = sort({ prompt: 'Sortiere: Fehlt ä oder e?', hint: rule });
 const byHeart = pick({
-  prompt: 'Wo hilft dir kein Wort mit a?',
+  prompt: 'Welches Wort hat kein verwandtes Wort mit a?',
   hint: 'Suche zu jedem Wort ein verwandtes mit a. Übrig bleibt das Merkwort.',
 });
 const complete = typedGap({
@@ -97,14 +98,14 @@ export default (): SetDraft[] => [
     rounds: [
       [
         group({ ä: ['M[ä]nner', 'D[ä]cher'], e: ['F[e]nster', 'Pf[e]rde'] }),
-        group({ ä: ['Schr[ä]nke'], e: ['T[e]ller', 'M[e]sser', 'S[e]ssel'] }),
+        group({ ä: ['Schr[ä]nke'], e: ['T[e]ller', 'W[e]spen', 'Zw[e]rge'] }),
         group({ ä: ['Gl[ä]ser', 'M[ä]ntel', 'K[ä]mme'], e: ['H[e]rzen'] }),
         group({
           ä: ['er tr[ä]gt', 'er f[ä]hrt'],
           e: ['er kl[e]bt', 'er r[e]chnet'],
         }),
         group({ ä: ['l[ä]nger', 'st[ä]rker', 'kr[ä]ftig'], e: ['g[e]lb'] }),
-        byHeart('Käse', ['Äste', 'Säfte'], {
+        byHeart('Käse', ['Kälte', 'Äste'], {
           summary: 'Käse ist ein Merkwort.',
         }),
         byHeart('Käfer', ['Kälber', 'Väter'], {

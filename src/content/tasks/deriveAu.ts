@@ -10,6 +10,11 @@ const findRelative = related({
   prompt: 'Welches Wort ist verwandt?',
   hint: family,
 });
+const findHelper = related({
+  prompt: 'Welches Wort ist verwandt?',
+  hint: family,
+  spoken: true,
+});
 const join = pairs({ prompt: 'Verbinde die verwandten Wörter.', hint: family });
 const fillPlural = gap({
   prompt: 'Fehlt äu oder eu?',
@@ -72,10 +77,10 @@ export default (): SetDraft[] => [
     title: 'Die Wortfamilie hilft',
     rounds: [
       [
-        findRelative('er tr[äu]mt', 'Traum', ['Traube', 'Raum']),
-        findRelative('er h[eu]lt', 'heulen', ['hauen', 'heben']),
-        findRelative('der R[äu]ber', 'rauben', ['rauschen', 'reiben']),
-        findRelative('f[eu]rig', 'Feuer', ['Faust', 'Ferien']),
+        findHelper('er tr[äu]mt', 'Traum', ['Traube', 'Raum']),
+        findHelper('er h[eu]lt', 'heulen', ['hauen', 'heben']),
+        findHelper('der R[äu]ber', 'rauben', ['rauschen', 'reiben']),
+        findHelper('f[eu]rig', 'Feuer', ['Faust', 'Ferien']),
         fill('Mia l[äu]ft durch den Park.', ['eu'], {
           summary: 'läuft – laufen',
         }),

@@ -96,7 +96,7 @@ export default (): SetDraft[] => [
           'T[ie]r': 'ie',
         }),
         count({ '1 König': ['Brot', 'Tisch'], '2 Könige': ['Dose', 'Opa'] }),
-        count({ '1 König': ['Stern', 'Baum', 'Frosch'], '2 Könige': ['Vase'] }),
+        count({ '1 König': ['Stern', 'Baum', 'Hai'], '2 Könige': ['Vase'] }),
         count({
           '2 Könige': ['Wiese', 'Auto', 'Schwester'],
           '3 Könige': ['Rakete'],

@@ -37,7 +37,7 @@ export default (): SetDraft[] => [
         end('der Eim[er]', ['el', 'en']),
         end('der Vog[el]', ['er', 'en']),
         end('der Kuch[en]', ['el', 'er']),
-        end('der Schlüss[el]', ['er', 'en']),
+        end('der Mant[el]', ['er', 'en']),
         end('das Fenst[er]', ['el', 'en']),
       ],
     ],
@@ -81,7 +81,7 @@ export default (): SetDraft[] => [
         endBySense('Im Reg[en] wirst du nass.', ['el', 'er']),
         endBySense('Die Pferde fressen Haf[er].', ['el', 'en']),
         endBySense('Das Bild hängt an einem Nag[el].', ['er', 'en']),
-        endBySense('Ali erklärt dir die Reg[el] des Spiels.', ['er', 'en']),
+        endBySense('Jedes Kind hält sich an die Reg[el].', ['er', 'en']),
         endBySense('Starke Winde treiben das Boot in den Haf[en].', [
           'el',
           'er',

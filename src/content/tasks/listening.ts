@@ -1,4 +1,4 @@
-import { dictation, gap, typedGap } from '../builders';
+import { dictation, gap, swing, typedGap } from '../builders';
 import type { SetDraft } from '../types';
 
 const write = dictation({
@@ -8,6 +8,11 @@ const write = dictation({
 const hear = gap({
   prompt: 'Hör zu. Welcher Buchstabe fehlt?',
   hint: 'Sprich das Wort langsam nach. Was hörst du in der Lücke?',
+  spoken: true,
+});
+const arcs = swing({
+  prompt: 'Schwinge. Tippe zwischen die Silben.',
+  hint: 'Sprich langsam und schwinge mit dem Arm. Wo beginnt ein neuer Bogen?',
   spoken: true,
 });
 const complete = typedGap({
@@ -23,7 +28,7 @@ export default (): SetDraft[] => [
       [
         // Its d sounds like t, so listening alone would mislead.
         write('Der [Hund] bellt laut.', {
-          hint: 'Schwinge das Nomen weiter. Oft hilft dir die Mehrzahl.',
+          hint: 'Sprich das Wort langsam. Den letzten Buchstaben hörst du in der Mehrzahl.',
         }),
         write('Der [Hut] steht dir gut.'),
         write('Heute bin ich bei [Oma].'),
@@ -41,7 +46,7 @@ export default (): SetDraft[] => [
       [
         hear('der Lö[w]e', ['f', 'm']),
         hear('die Pal[m]e', ['n', 'w']),
-        hear('die K[r]one', ['n', 'w']),
+        hear('die F[l]öte', ['r', 'n']),
         hear('die Am[p]el', ['t', 'k']),
         write('Was ist in der [Dose]?'),
         write('Mein [Name] ist Samira.'),
@@ -84,9 +89,9 @@ export default (): SetDraft[] => [
     title: 'Lange Wörter',
     rounds: [
       [
-        write('Der Affe schält eine [Banane].'),
+        arcs('Melone'),
+        arcs('Marmelade'),
         write('Die [Rakete] fliegt zum Mond.'),
-        write('Wir teilen uns eine [Melone].'),
         write('Die [Ameise] ist klein, aber stark.'),
         write('Diese [Aufgabe] ist doch leicht!'),
         write('Der [Elefant] hebt den Rüssel.'),

@@ -65,7 +65,7 @@ export default (): SetDraft[] => [
       [
         findLong('Kuh', ['Kamm', 'Ast'], { summary: 'Kuh: langer König' }),
         findShort('Topf', ['Ton', 'Stuhl'], { summary: 'Topf: kurzer König' }),
-        findLong('Blut', ['Blatt', 'Nuss'], { summary: 'Blut: langer König' }),
+        findLong('Boot', ['Blatt', 'Nuss'], { summary: 'Boot: langer König' }),
         group({ kurz: ['Sonne', 'Mütze'], lang: ['Rose', 'Hüte'] }),
         group({ kurz: ['Affe'], lang: ['Name', 'Gabel', 'Rabe'] }),
         group({ kurz: ['Suppe', 'Mutter', 'Stunde'], lang: ['Bruder'] }),
@@ -127,7 +127,7 @@ export default (): SetDraft[] => [
         write('Diese [Blume] ist für Mama.'),
         write('Die [Suppe] ist noch zu heiß.'),
         write('Wir toben auf der [Wiese].'),
-        write('Ben hat eine neue [Brille].'),
+        write('Der Junge hat eine neue [Brille].'),
       ],
     ],
   },

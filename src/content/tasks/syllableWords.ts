@@ -49,9 +49,9 @@ export default (): SetDraft[] => [
     rounds: [
       [
         join('Sofa', 'Blume', 'Auto'),
-        join('Pinsel', 'Gurke', 'Bruder'),
-        join('Vogel', 'Kerze', 'Salat', 'König'),
-        join('Tafel', 'Kinder', 'Tulpe', 'Wurzel'),
+        join('Pinsel', 'Lampe', 'Bruder'),
+        join('Vogel', 'Kerze', 'Salat', 'Eimer'),
+        join('Löffel', 'Kinder', 'Tulpe', 'Wurzel'),
         fill('die Me[lo]ne', ['la', 'mo']),
         fill('der Papa[gei]', ['gau', 'bei']),
         fill('das Kro[ko]dil', ['ka', 'to']),
@@ -63,9 +63,9 @@ export default (): SetDraft[] => [
     title: 'Drei Silben',
     rounds: [
       [
-        build('Zitrone', ['Pa', 'mi']),
+        build('Zitrone', ['Za', 'mi']),
         build('Telefon', ['Ta', 'lo']),
-        build('Ameise', ['O', 'mau']),
+        build('Ameise', ['U', 'mau']),
         build('Elefant', ['A', 'li']),
         build('Ananas', ['E', 'no']),
         build('Trompete', ['Tram', 'pi']),
@@ -78,9 +78,9 @@ export default (): SetDraft[] => [
     title: 'Silbenrätsel',
     rounds: [
       [
-        riddle('Damit schneidest du Papier.', 'Schere', ['Schu', 'ra']),
+        riddle('Damit schneidest du Papier.', 'Schere', ['Schi', 'ro']),
         riddle('Sie hat sieben Tage.', 'Woche', ['Wu', 'cha']),
-        riddle('Darin stehen Blumen im Wasser.', 'Vase', ['Vo', 'su']),
+        riddle('Darin stehen Blumen im Wasser.', 'Vase', ['Vo', 'sü']),
         riddle('Er kommt nach dem Winter.', 'Frühling', ['Som', 'lung']),
         riddle('Möhren und Erbsen gehören dazu.', 'Gemüse', ['Gu', 'mö']),
         riddle('Er zeigt dir Tage und Monate.', 'Kalender', ['Ko', 'lun']),

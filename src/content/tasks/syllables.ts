@@ -80,7 +80,7 @@ export default (): SetDraft[] => [
         count('Rakete'),
         count('Frosch'),
         count('Schokolade'),
-        group({ '1 Silbe': ['Buch', 'Schaf'], '2 Silben': ['Rabe', 'Tante'] }),
+        group({ '1 Silbe': ['Buch', 'Salz'], '2 Silben': ['Rabe', 'Ende'] }),
         group({ '1 Silbe': ['Pferd'], '2 Silben': ['Tage', 'Wege', 'Buben'] }),
         group({
           '2 Silben': ['Stunde', 'Kleider', 'Bilder'],
