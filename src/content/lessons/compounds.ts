@@ -2,7 +2,12 @@ import { blockTiles, choose, dictation, gap, pick } from '../builders';
 import { PAUSE } from '../speech';
 import type { Draft, Reason } from '../types';
 import { wordOf } from '../words';
-import { explainedCut, explainedSort, sameReason } from './explained';
+import {
+  anyWrongOrder,
+  explainedCut,
+  explainedSort,
+  sameReason,
+} from './explained';
 
 const onlyOneNoun: Reason = {
   kind: 'boundary',
@@ -185,7 +190,11 @@ const layWithLink = blockTiles(
 );
 
 export const link = (word: string, clue: string, spare: string): Draft => ({
-  ...layWithLink(word, { [spare]: otherLink }, { clue }),
+  ...layWithLink(
+    word,
+    { [spare]: otherLink },
+    { clue, reasons: anyWrongOrder },
+  ),
   // No rule tells which link a word takes, so the child hears the word.
   speech: [clue, word].join(PAUSE),
 });

@@ -17,7 +17,7 @@ const thinkOf = (one: string, other: string): Reason => ({
   tip: `Denke an „${one}“ und „${other}“: Welche Endung hörst du?`,
 });
 
-// These tips model lachen and spielen, so no choice may ask for those two verbs.
+// These tips say forms of lachen, spielen and hören, so no choice asks for those.
 const reasonByEnding: Record<string, Reason> = {
   e: thinkOf('ich lache', 'ich spiele'),
   st: spellingTips.endingAfterDu,

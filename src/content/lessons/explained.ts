@@ -1,6 +1,14 @@
 import { splitAt, textOf } from '../blocks';
 import { blockTiles, cut, sort, type Extras, type Lesson } from '../builders';
-import type { BlockRole, Draft, Reason } from '../types';
+import { WRONG_ORDER, type BlockRole, type Draft, type Reason } from '../types';
+
+/** For tiles whose first block may be right while the later ones are swapped. */
+export const anyWrongOrder: Record<string, Reason> = {
+  [WRONG_ORDER]: {
+    kind: 'order',
+    tip: 'Die Bausteine stimmen. Sprich langsam und lege sie der Reihe nach.',
+  },
+};
 
 export function sameReason(texts: string[], reason: Reason) {
   return Object.fromEntries(texts.map(text => [text, reason]));
@@ -48,7 +56,10 @@ export const explainedCut =
     };
   };
 
-/** Tiles of which those in question say the word that they would make. */
+/**
+ * Tiles of which those in question say the word that they would make. A spare
+ * tile's reason is for that word; in any other row it gets the lesson's hint.
+ */
 export const speakingTiles =
   (lesson: Lesson, role: BlockRole) =>
   (text: string, spare: Record<string, Reason>, extras?: Extras): Draft => {
@@ -62,5 +73,10 @@ export const speakingTiles =
     const tiles = draft.payload.tiles.map(tile =>
       tile.role === role ? { ...tile, speech: wordWith(tile.text) } : tile,
     );
-    return { ...draft, payload: { ...draft.payload, tiles } };
+    const reasons = { ...draft.reasons };
+    for (const tile of tiles.slice(draft.payload.slots)) {
+      reasons[wordWith(tile.text)] = draft.reasons[tile.text];
+      reasons[tile.text] = { kind: 'order', tip: lesson.hint };
+    }
+    return { ...draft, reasons, payload: { ...draft.payload, tiles } };
   };

@@ -1,7 +1,8 @@
 import { dictation, related, typedGap, type Lesson } from '../builders';
-import type { Reason } from '../types';
+import { readLine } from '../builders/line';
+import type { Draft, Reason } from '../types';
 import { wordOf } from '../words';
-import { explainedCut, explainedSort } from './explained';
+import { explainedCut, explainedSort, sameReason } from './explained';
 
 const otherFamily: Reason = {
   kind: 'family',
@@ -10,6 +11,10 @@ const otherFamily: Reason = {
 const relativeOverlooked: Reason = {
   kind: 'family',
   tip: 'Noch ein Wort gehört zur Familie. Halte die anderen Bausteine zu.',
+};
+const moreThanStem: Reason = {
+  kind: 'boundary',
+  tip: 'In die Lücke gehört nur der Stamm. Der Rest steht schon da.',
 };
 export const changedKing: Reason = {
   kind: 'family',
@@ -40,35 +45,51 @@ export const otherStem: Reason = {
   tip: 'Der König passt. Vergleiche jetzt auch die Mitlaute im Stamm.',
 };
 
-export const families = explainedSort(
-  {
-    prompt: 'Sortiere die Wörter zu ihrem Stamm.',
-    hint: 'Lies beide Stämme. Suche dann in jedem Wort, welcher darin steckt.',
-    example: [
-      ['Diese Wörter sind eine Familie.', 'kleb|en Kleb>er'],
-      ['Ein Teil bleibt gleich. Das ist der Stamm.', 'kleb'],
-      ['Der Stamm kann auch in der Mitte stecken: ankleben.', 'an<kleb|en'],
-    ],
-  },
-  () => otherFamily,
-  { pictures: true },
-);
-
-export const oneFamily = explainedSort(
-  {
-    prompt: 'Sortiere: Was gehört zur Familie?',
-    hint: 'Suche den Stamm in jedem Wort. Sein König darf sich verändern.',
-    example: [
-      ['Rauben und ausrauben haben denselben Stamm.', 'raub|en aus<raub|en'],
-      ['Auch Räuber gehört dazu. Aus au wird äu.', 'Räub>er'],
-      [
-        'Stehlen bedeutet fast dasselbe, hat aber einen anderen Stamm.',
-        'stehl|en',
+const sortByStem = (prompt: string) =>
+  explainedSort(
+    {
+      prompt,
+      hint: 'Lies beide Stämme. Suche dann in jedem Wort, welcher darin steckt.',
+      example: [
+        ['Diese Wörter sind eine Familie.', 'kleb|en Kleb>er'],
+        ['Ein Teil bleibt gleich. Das ist der Stamm.', 'kleb'],
+        ['Der Stamm kann auch in der Mitte stecken: ankleben.', 'an<kleb|en'],
       ],
-    ],
-  },
-  () => relativeOverlooked,
-);
+    },
+    () => otherFamily,
+    { pictures: true },
+  );
+
+const sortOutFamily = (prompt: string) =>
+  explainedSort(
+    {
+      prompt,
+      hint: 'Suche den Stamm in jedem Wort. Sein König darf sich verändern.',
+      example: [
+        ['Rauben und ausrauben haben denselben Stamm.', 'raub|en aus<raub|en'],
+        ['Auch Räuber gehört dazu. Aus au wird äu.', 'Räub>er'],
+        [
+          'Stehlen bedeutet fast dasselbe, hat aber einen anderen Stamm.',
+          'stehl|en',
+        ],
+      ],
+    },
+    () => relativeOverlooked,
+  );
+
+// Baskets do not speak, so these prompts name them.
+export function families(baskets: Record<string, string[]>): Draft {
+  const [one, other] = Object.keys(baskets);
+  return sortByStem(`Sortiere: „${one}“ oder „${other}“?`)(baskets);
+}
+
+export function oneFamily(
+  baskets: Record<string, string[]>,
+  reasons: Record<string, Reason>,
+): Draft {
+  const [family] = Object.keys(baskets);
+  return sortOutFamily(`Was gehört zur ${family}?`)(baskets, reasons);
+}
 
 export const relative = related({
   prompt: 'Welches Wort ist verwandt?',
@@ -152,8 +173,14 @@ const typeWord = dictation({
 });
 const thinkOf = (model: string) => ({ clue: `Denke an „${model}“.` });
 
-export const fill = (text: string, model: string) =>
-  typeStem(text, thinkOf(model));
+export function fill(text: string, model: string) {
+  const { word, answers } = readLine(text);
+  const fromStemOn = word.slice(word.indexOf(answers[0]));
+  return typeStem(text, {
+    ...thinkOf(model),
+    reasons: sameReason([word, fromStemOn, model], moreThanStem),
+  });
+}
 
 export const write = (text: string, model: string) =>
   typeWord(text, thinkOf(model));

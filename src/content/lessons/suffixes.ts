@@ -9,7 +9,12 @@ import {
 import { spellingTips } from '../spellingTips';
 import type { Reason } from '../types';
 import { findWord, wordOf } from '../words';
-import { explainedCut, explainedSort, sameReason } from './explained';
+import {
+  anyWrongOrder,
+  explainedCut,
+  explainedSort,
+  sameReason,
+} from './explained';
 
 const otherNoun: Reason = {
   kind: 'family',
@@ -92,7 +97,7 @@ const joinSizes = pairs(
     example: [
       ['Diese zwei Nachsilben machen alles klein.', '>chen >lein'],
       ['Ein kleiner Brief ist ein Briefchen.', 'Brief Brief>chen'],
-      ['Ein kleiner Berg ist ein Berglein.', 'Berg Berg>lein'],
+      ['Ein kleines Reh ist ein Rehlein.', 'Reh Reh>lein'],
     ],
   },
   { articles: true, pictures: true },
@@ -137,7 +142,7 @@ const fillKing = gap(
         'Aus Topf wird Töpfchen. Der König bekommt zwei Punkte.',
         'Topf Töpf>chen',
       ],
-      ['Aus Zaun wird Zäunchen. Aus au wird äu.', 'Zaun Zäun>chen'],
+      ['Aus Bauch wird Bäuchlein. Aus au wird äu.', 'Bauch Bäuch>lein'],
       ['Aus Dose wird Döschen. Das e am Ende fällt weg.', 'Dose Dös>chen'],
     ],
   },
@@ -172,7 +177,7 @@ export function article(text: string, big: string, small: string) {
   });
 }
 
-export const person = blockTiles({
+const layPerson = blockTiles({
   prompt: 'Baue das Wort für die Person.',
   hint: 'Lege zuerst den Stamm. Sprich dann den Satz: Wie endet das Wort?',
   example: [
@@ -184,6 +189,9 @@ export const person = blockTiles({
     ],
   ],
 });
+
+export const person = (text: string, spare: Record<string, Reason>) =>
+  layPerson(text, spare, { reasons: anyWrongOrder });
 
 const findCapitals = capitals({
   prompt: 'Tippe an, was groß sein muss.',
@@ -253,7 +261,7 @@ export const lastSound = (text: string, wrong: string, summary: string) =>
 export const unmask = explainedSort(
   {
     prompt: 'Sortiere: mit oder ohne Nachsilbe?',
-    hint: 'Manches Ende sieht nur aus wie eine Nachsilbe. Lies den Anfang allein.',
+    hint: 'Manches Ende sieht nur aus wie eine Nachsilbe. Halte es zu und lies.',
     example: [
       ['Halte bei Briefchen das Ende zu.', 'Brief>chen'],
       ['Brief ist ein verwandtes Wort. Die Nachsilbe ist also echt.', 'Brief'],

@@ -42,7 +42,7 @@ export default (): SetDraft[] => [
         ),
         name('Ein Mann aus Schnee ist ein [Schneemann].', {
           Schneeball: lastNoun,
-          Seemann: firstNoun,
+          Hampelmann: firstNoun,
         }),
         name('Ein Schirm gegen Regen ist ein [Regenschirm].', {
           Regenmantel: lastNoun,

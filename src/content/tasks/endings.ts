@@ -34,7 +34,7 @@ export default (): SetDraft[] => [
       ],
       [
         persons({ ich: 'hole', du: 'holst', wir: 'holen' }),
-        persons({ ich: 'höre', du: 'hörst', er: 'hört' }),
+        persons({ ich: 'sage', du: 'sagst', er: 'sagt' }),
         persons({ du: 'suchst', er: 'sucht', wir: 'suchen' }),
         persons({ ich: 'trinke', du: 'trinkst', er: 'trinkt', wir: 'trinken' }),
         form('Ich [kaufe] ein Eis.', ['kauft', 'kaufen'], 'soft-ice-cream'),
@@ -60,7 +60,7 @@ export default (): SetDraft[] => [
       [
         build('Ich [rufe] die Katze.', ['|st', '|t'], 'cat'),
         build('Das Baby [weint] laut.', ['|st', '|en'], 'baby'),
-        build('Du [hörst] Musik.', ['|e', '|t'], 'headphone'),
+        build('Du [machst] Musik.', ['|e', '|t'], 'guitar'),
         build('Wir [kochen] Nudeln.', ['|e', '|t'], 'spaghetti'),
         build('Jetzt [packe] ich den Koffer.', ['|t', '|en'], 'luggage'),
         build('Die Biene [fliegt] zur Blume.', ['|st', '|en'], 'honeybee'),

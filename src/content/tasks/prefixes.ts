@@ -239,7 +239,11 @@ export default (): SetDraft[] => [
       [
         fill('Ich will mich im Schrank [ver]stecken.', 'vor'),
         fill('Mia will uns ein Lied [vor]singen.', 'ver', 'microphone'),
-        fill('Luka soll uns ein Rad [vor]turnen.', 'ver', 'man-cartwheeling'),
+        fill(
+          'Luka soll uns eine Übung [vor]turnen.',
+          'ver',
+          'man-cartwheeling',
+        ),
         fill(
           'Die Ärztin muss die Wunde [ver]binden.',
           'vor',

@@ -216,9 +216,9 @@ export default (): SetDraft[] => [
           'der Alarm': rhyme,
           heiß: synonym,
         }),
-        hiddenRelative('der Gärtner', 'der Garten', {
-          'die Gäste': sameStart,
-          'die Pflanze': sameTopic,
+        hiddenRelative('der Fänger', 'fangen', {
+          'der Sänger': rhyme,
+          färben: sameStart,
         }),
         hiddenRelative('tanzen', 'der Tänzer', {
           'die Pflanzen': rhyme,

@@ -44,7 +44,7 @@ export default (): SetDraft[] => [
         split('Tischlein'),
       ],
       [
-        shrink({ Pilz: 'Pilzchen', Schiff: 'Schiffchen', Nest: 'Nestlein' }),
+        shrink({ Pilz: 'Pilzchen', Schiff: 'Schiffchen', Nest: 'Nestchen' }),
         shrink({ Esel: 'Eselchen', Eimer: 'Eimerchen', Igel: 'Igelchen' }),
         shrink({ Heft: 'Heftchen', Hemd: 'Hemdchen', Tier: 'Tierchen' }),
         shrink({
@@ -229,7 +229,7 @@ export default (): SetDraft[] => [
           'pünktliche – pünktlich',
         ),
         lastSound(
-          'Das Baby schläft friedli[ch].',
+          'Unser Hund ist ganz friedli[ch].',
           'g',
           'friedliche – friedlich',
         ),
@@ -253,7 +253,7 @@ export default (): SetDraft[] => [
         write('Am Himmel blinkt ein [Sternchen].', 'star'),
         write('Wir pflanzen ein [Bäumchen].', 'deciduous-tree'),
         write('Nora ist meine [Freundin].'),
-        write('Die Ritterin ist sehr [mutig].'),
+        write('Der Ritter ist sehr [mutig].'),
         write('Meine Füße sind ganz [sandig].', 'footprints'),
         write('Emil grüßt immer [freundlich].', 'waving-hand'),
       ],

@@ -2,7 +2,7 @@ import { built, noun, plain, verb } from './entries';
 
 export default () => [
   noun('das A-ben-teu-er', 'A-ben-teu-er'),
-  noun('die A-na-nas', null, 'pineapple'),
+  noun('die A-na-nas', 'A-na-nas', 'pineapple'),
   noun('das Bad', 'Bä-der'),
   noun('das Ben-zin', null),
   noun('die Bürs-te', 'Bürs-ten'),
@@ -20,6 +20,7 @@ export default () => [
   noun('der Stall', 'Stäl-le'),
   noun('der Tanz', 'Tän-ze'),
   noun('der Tee', null),
+  noun('der Teig', null),
   noun('das Tor', 'To-re'),
   noun('der Zu-cker', null),
   noun('die Zun-ge', 'Zun-gen', 'tongue'),
