@@ -2,5 +2,8 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['build/', 'test-results/'],
-  overrides: [{ files: ['*.mts'], parser: '@typescript-eslint/parser' }],
+  overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+    { files: ['test/**'], env: { jest: true } },
+  ],
 };

@@ -1,4 +1,5 @@
 module.exports = {
+  testTimeout: 120000,
   projects: [
     {
       displayName: 'plain',
@@ -11,6 +12,8 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
+      fakeTimers: { enableGlobally: true },
       transformIgnorePatterns: [
         'node_modules/(?!react-native|@react-native|@react-navigation|@reduxjs|@sayem314|immer|react-redux|uuid)',
       ],

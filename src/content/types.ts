@@ -53,6 +53,8 @@ export type ExampleStep = { text: string; words: Block[][] };
 /** Something the child picks or moves. */
 export type Piece = {
   text: string;
+  /** As it is really written, where `text` has a gap or hides the capital. */
+  whole?: string;
   article?: Article;
   picture?: string;
   /** Spoken when tapped. */

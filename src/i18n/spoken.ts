@@ -12,4 +12,6 @@ export default {
     'Sterne bekommst du für Aufgaben, die du gleich und ohne Hilfe löst. Deine besten Sterne bleiben immer.',
   trophiesHelp:
     'Hier stehen deine Pokale. Bei den grauen Pokalen steht, wie du sie bekommst.',
+  stopWarning: 'Wenn du jetzt aufhörst, gibt es für diese Übung keine Sterne.',
+  lookAtSolution: 'Schau dir in Ruhe an, wie es richtig ist.',
 };

@@ -1,5 +1,6 @@
 import { splitAt } from '../content/blocks';
-import { GAP, WRONG_ORDER, type Task, type TaskType } from '../content/types';
+import { WRONG_ORDER, type Task, type TaskType } from '../content/types';
+import { wordAroundGap } from './typing';
 
 type Answers = {
   markKings: number[];
@@ -17,8 +18,6 @@ type Answers = {
 
 export type Answer<Type extends TaskType = TaskType> = Answers[Type];
 
-export const MAX_TYPED_LENGTH = 18;
-
 type Rules<Of, Given> = {
   empty(task: Of): Given;
   solved(task: Of): Given;
@@ -30,7 +29,7 @@ type Rules<Of, Given> = {
   faults(task: Of, answer: Given): string[];
 };
 
-export function cleanText(text: string): string {
+function cleanText(text: string): string {
   return text.trim().normalize('NFC');
 }
 
@@ -47,6 +46,28 @@ export function toggled(marks: number[], mark: number): number[] {
   return marks.includes(mark)
     ? marks.filter(other => other !== mark)
     : [...marks, mark].sort((a, b) => a - b);
+}
+
+/** The slots with a tile moved to one of them, or taken out. Laid tiles swap. */
+export function withTile(
+  slots: Answers['buildWord'],
+  tile: number,
+  slot: number | null,
+): Answers['buildWord'] {
+  const displaced = slot === null ? null : slots[slot];
+  return slots.map((other, index) =>
+    index === slot ? tile : other === tile ? displaced : other,
+  );
+}
+
+/** The places without one word's. */
+export function without(
+  places: Record<string, string>,
+  word: string | undefined,
+): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(places).filter(([other]) => other !== word),
+  );
 }
 
 const same = (a: unknown[], b: unknown[]) => a.join() === b.join();
@@ -146,11 +167,7 @@ const rulesByType: { [Type in TaskType]: Rules<Task<Type>, Answers[Type]> } = {
   fillGap: {
     ...choosing,
     describe: (task, letters) =>
-      task.payload.line
-        .split(/[ .,:!?„“]/)
-        .find(word => word.includes(GAP))!
-        .split(GAP)
-        .join(cleanText(letters)),
+      wordAroundGap(task.payload.line).join(cleanText(letters)),
   },
   sort: assigning,
   capitalise: {

@@ -40,3 +40,11 @@ export function fittingSize(
 ): number {
   return Math.min(fontSize, Math.floor(room / textWidth(text, 1)));
 }
+
+export function longestWord(text: string): string {
+  return text
+    .split(' ')
+    .reduce((longest, word) =>
+      textWidth(word, 1) > textWidth(longest, 1) ? word : longest,
+    );
+}

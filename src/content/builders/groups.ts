@@ -28,6 +28,7 @@ function readItem(written: string, lesson: Lesson, style: PieceStyle) {
   const word = findWord(lastWord);
   const piece: Piece = {
     text: style.upperCase ? line.toUpperCase() : line,
+    whole,
     article: style.articles ? word?.article : undefined,
     picture: style.pictures ? word?.picture : undefined,
     speech: isSpoken(lesson) ? whole : undefined,

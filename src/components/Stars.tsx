@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../theme';
+import Appear from './Appear';
+import Icon from './Icon';
+
+type Props = { count: number; size?: number; animated?: boolean };
+
+export default function Stars({ count, size = 24, animated }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('stars', { count })}
+      style={styles.row}
+    >
+      {[0, 1, 2].map(place => {
+        if (place >= count) {
+          return (
+            <Icon
+              key={place}
+              name="star-outline"
+              size={size}
+              color={colors.quiet}
+            />
+          );
+        }
+        const star = (
+          <Icon key={place} name="star" size={size} color={colors.star} />
+        );
+        return animated ? (
+          <Appear key={place} motion="pop" delay={place * 280}>
+            {star}
+          </Appear>
+        ) : (
+          star
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

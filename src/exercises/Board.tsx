@@ -1,0 +1,32 @@
+import type { ComponentType } from 'react';
+import type { TaskType } from '../content/types';
+import BuildWordView from './BuildWordView';
+import CapitaliseView from './CapitaliseView';
+import ChooseSpellingView from './ChooseSpellingView';
+import FillGapView from './FillGapView';
+import ListenWriteView from './ListenWriteView';
+import MarkKingsView from './MarkKingsView';
+import MatchPairsView from './MatchPairsView';
+import type { ViewProps } from './parts/types';
+import RelatedWordView from './RelatedWordView';
+import SortView from './SortView';
+import SwingSyllablesView from './SwingSyllablesView';
+
+const views: { [Type in TaskType]: ComponentType<ViewProps<Type>> } = {
+  markKings: MarkKingsView,
+  swingSyllables: SwingSyllablesView,
+  listenWrite: ListenWriteView,
+  buildWord: BuildWordView,
+  chooseSpelling: ChooseSpellingView,
+  fillGap: FillGapView,
+  sort: SortView,
+  capitalise: CapitaliseView,
+  matchPairs: MatchPairsView,
+  relatedWord: RelatedWordView,
+};
+
+export default function Board<Type extends TaskType>(props: ViewProps<Type>) {
+  const TypeView: ComponentType<ViewProps<Type>> =
+    views[props.task.type as Type];
+  return <TypeView {...props} />;
+}

@@ -1,0 +1,156 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useFrame } from '../components';
+import type { Piece } from '../content/types';
+import { without } from '../rules/answers';
+import { colors } from '../theme';
+import Draggable from './parts/Draggable';
+import markColors from './parts/markColors';
+import type { ViewProps } from './parts/types';
+import useDragBoard from './parts/useDragBoard';
+import WordTile, { tileWidth } from './parts/WordTile';
+
+const ROW_GAP = 6;
+const HELD = { line: colors.title, fill: colors.gold };
+
+export default function MatchPairsView({
+  task,
+  answer,
+  state,
+  onChange,
+  onTake,
+}: ViewProps<'matchPairs'>) {
+  const { t } = useTranslation();
+  const { width, wordSize, isShort, isRoomy } = useFrame();
+  const board = useDragBoard();
+  const [held, setHeld] = useState<string>();
+  const { left, right } = task.payload;
+  const [leftTexts, rightTexts] = [left, right].map(column =>
+    column.map(piece => piece.text),
+  );
+  const isSolved = state === 'solved';
+
+  const lane = isRoomy ? 96 : 36;
+  const rowHeight = isShort ? 54 : 68;
+  const middleOf = (row: number) => row * (rowHeight + ROW_GAP) + rowHeight / 2;
+  const [leftNeed, rightNeed] = [left, right].map(column =>
+    Math.max(...column.map(piece => tileWidth(piece, wordSize))),
+  );
+  const leftWidth = Math.round(
+    ((width - lane) * leftNeed) / (leftNeed + rightNeed),
+  );
+
+  const partnerOf = (text: string) =>
+    answer[text] ?? leftTexts.find(other => answer[other] === text);
+  const oppositeOf = (text: string) =>
+    leftTexts.includes(text) ? rightTexts : leftTexts;
+
+  function take(piece: Piece) {
+    setHeld(piece.text);
+    onTake(piece);
+  }
+
+  function join(one: string, other: string | undefined) {
+    if (other) {
+      const [from, to] = leftTexts.includes(one) ? [one, other] : [other, one];
+      onChange(pairs => ({ ...without(pairs, partnerOf(to)), [from]: to }));
+      setHeld(undefined);
+    }
+  }
+
+  function tap(piece: Piece) {
+    const { text } = piece;
+    take(piece);
+    if (held && oppositeOf(text).includes(held)) {
+      join(text, held);
+    } else if (partnerOf(text)) {
+      onChange(pairs => without(without(pairs, text), partnerOf(text)));
+    } else if (held === text) {
+      setHeld(undefined);
+    }
+  }
+
+  const renderColumn = (pieces: Piece[], room: number) => (
+    <View
+      style={[
+        styles.column,
+        pieces.some(piece => piece.text === held) && styles.onTop,
+      ]}
+    >
+      {pieces.map(piece => {
+        const { text } = piece;
+        const partner = partnerOf(text);
+        const isHeld = held === text && !isSolved;
+        return (
+          <Draggable
+            key={text}
+            board={board}
+            id={text}
+            label={partner ? t('board.joined', { text, partner }) : text}
+            selected={isHeld}
+            onTop={isHeld}
+            disabled={isSolved}
+            onTap={() => tap(piece)}
+            onLift={() => take(piece)}
+            onDrop={finger =>
+              join(text, board.targetAt(finger, oppositeOf(text)))
+            }
+          >
+            <WordTile
+              piece={isSolved ? { ...piece, text: piece.whole ?? text } : piece}
+              size={wordSize}
+              room={room}
+              marked={isHeld ? HELD : Boolean(partner) && markColors[state]}
+              style={{ width: room, height: rowHeight }}
+            />
+          </Draggable>
+        );
+      })}
+    </View>
+  );
+
+  const { line } = markColors[state];
+  return (
+    <View style={[styles.board, !isShort && styles.spaced]}>
+      {renderColumn(left, leftWidth)}
+      <Svg width={lane} height={left.length * (rowHeight + ROW_GAP) - ROW_GAP}>
+        {left.flatMap((_, row) =>
+          [0, lane].map(x => (
+            <Circle
+              key={`${x} ${row}`}
+              cx={x}
+              cy={middleOf(row)}
+              r={6}
+              fill={line}
+            />
+          )),
+        )}
+        {Object.entries(answer).map(([from, to]) => {
+          const [start, end] = [
+            leftTexts.indexOf(from),
+            rightTexts.indexOf(to),
+          ].map(middleOf);
+          return (
+            <Path
+              key={from}
+              d={`M2 ${start}L${lane - 2} ${end}`}
+              stroke={line}
+              strokeWidth={4}
+              strokeLinecap="round"
+            />
+          );
+        })}
+      </Svg>
+      {renderColumn(right, width - lane - leftWidth)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flexDirection: 'row' },
+  spaced: { marginTop: 12 },
+  column: { gap: ROW_GAP },
+  onTop: { zIndex: 1 },
+});

@@ -1,0 +1,145 @@
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import {
+  Button,
+  HelpButton,
+  ProgressBar,
+  RetryBanner,
+  RoundButton,
+  Screen,
+  SoundHint,
+} from '../components';
+import { useDevice } from '../device/DeviceContext';
+import { TaskView } from '../exercises';
+import { isTyped } from '../rules/mistakes';
+import { canCheck, isOver, scoreOf } from '../rules/run';
+import { typed } from '../rules/typing';
+import StopDialog from './parts/StopDialog';
+import TaskHelp from './parts/TaskHelp';
+import useRest from './parts/useRest';
+import useSetRun, { type SetChoice } from './parts/useSetRun';
+import useTaskSound from './parts/useTaskSound';
+import useVoice from './parts/useVoice';
+import type { ResultParams } from './ResultScreen';
+
+export default function ExerciseScreen({
+  route: { params },
+}: StaticScreenProps<SetChoice>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { listenToKeys } = useDevice();
+  const voice = useVoice();
+  const run = useSetRun(params);
+  const { tasks, index, turn, finished, saver, changeAnswer } = run;
+  const { silence, ...sound } = useTaskSound(turn.task, tasks[index - 1]);
+  const [isHelpOpen, setHelpOpen] = useState(false);
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  const isResting = useRest(`${index} ${turn.phase}`) && turn.isChecked;
+  const isTaskOver = isOver(turn.phase);
+  const isSetOver = finished.length === tasks.length;
+  const takesKeys =
+    useIsFocused() && isTyped(turn.task) && !isHelpOpen && !leaving;
+
+  usePreventRemove(!isSetOver, ({ data }) => setLeaving(data.action));
+
+  // In an effect, so that the guard above is lifted first.
+  useEffect(() => {
+    if (isSetOver) {
+      const result: ResultParams = {
+        ...params,
+        playId: uuid(),
+        score: scoreOf(finished),
+        unsaved: [...saver.unsaved],
+      };
+      navigation.dispatch(StackActions.replace('Result', result));
+    }
+  }, [isSetOver, navigation, params, finished, saver.unsaved]);
+
+  useEffect(() => {
+    if (takesKeys) {
+      return listenToKeys?.(key =>
+        changeAnswer(text => typed(String(text), key)),
+      );
+    }
+  }, [takesKeys, listenToKeys, changeAnswer]);
+
+  function check() {
+    const { phase, firstMistake } = run.check();
+    voice.playEffect(phase === 'right' ? 'effect_right' : 'effect_again');
+    voice.instruct(
+      ...(phase === 'second' && firstMistake
+        ? [firstMistake.tip]
+        : phase === 'shown'
+        ? [t('spoken.lookAtSolution')]
+        : []),
+    );
+  }
+
+  const position = t('exercise.position', {
+    number: index + 1,
+    total: tasks.length,
+  });
+  return (
+    <Screen
+      fixed
+      header={
+        <>
+          <RoundButton
+            icon="close"
+            label={t('exercise.leave')}
+            onPress={navigation.goBack}
+          />
+          <ProgressBar
+            share={(index + Number(isTaskOver)) / tasks.length}
+            label={position}
+          />
+          <HelpButton
+            onPress={() => {
+              run.noteHelp();
+              setHelpOpen(true);
+            }}
+          />
+        </>
+      }
+      footer={
+        <Button
+          label={t(isTaskOver ? 'next' : 'exercise.check')}
+          look={turn.phase === 'right' ? 'right' : 'main'}
+          disabled={!isTaskOver && !canCheck(turn)}
+          resting={isResting || isSetOver}
+          onPress={isTaskOver ? run.goOn : check}
+        />
+      }
+    >
+      {saver.failed && (
+        <RetryBanner failed="write" onRetry={() => saver.save()} />
+      )}
+      <TaskView
+        key={index}
+        turn={turn}
+        position={position}
+        notice={silence && !isTaskOver && <SoundHint cause={silence} />}
+        onChange={changeAnswer}
+        {...sound}
+      />
+      {isHelpOpen && (
+        <TaskHelp task={turn.task} onClose={() => setHelpOpen(false)} />
+      )}
+      {leaving && (
+        <StopDialog
+          onStay={() => setLeaving(undefined)}
+          onStop={() => navigation.dispatch(leaving)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+export { default as EvaluationScreen } from './EvaluationScreen';
+export { default as ExerciseScreen } from './ExerciseScreen';
+export { default as GateScreen } from './GateScreen';
+export { default as PathScreen } from './PathScreen';
+export { default as PickerScreen } from './PickerScreen';
+export { default as ProfileFormScreen } from './ProfileFormScreen';
+export { default as ProfilesScreen } from './ProfilesScreen';
+export { default as ResultScreen } from './ResultScreen';
+export { default as SettingsScreen } from './SettingsScreen';
+export { default as TopicScreen } from './TopicScreen';
+export { default as TrophiesScreen } from './TrophiesScreen';
+export { default as VideoScreen } from './VideoScreen';
+export { ChildProvider } from './parts/ChildContext';

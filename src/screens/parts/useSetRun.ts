@@ -1,0 +1,72 @@
+import { useCallback, useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { setsOf } from '../../content/catalogue';
+import type { TopicId } from '../../content/topics';
+import type { Answer } from '../../rules/answers';
+import { deal } from '../../rules/deal';
+import {
+  checked,
+  isOver,
+  outcomeOf,
+  roundToPlay,
+  startTurn,
+  withAnswer,
+  withHelp,
+  type Turn,
+} from '../../rules/run';
+import { useChild } from './ChildContext';
+import useAttemptSaver from './useAttemptSaver';
+
+export type SetChoice = {
+  topicId: TopicId;
+  setNo: number;
+  /** How often the child has finished the set. */
+  plays: number;
+};
+
+/** One run through a set. Each attempt is stored as its task ends. */
+export default function useSetRun({ topicId, setNo, plays }: SetChoice) {
+  const child = useChild();
+  const saver = useAttemptSaver();
+  const [tasks] = useState(() =>
+    roundToPlay(setsOf(topicId)[setNo - 1].rounds, plays).map(task =>
+      deal(task),
+    ),
+  );
+  const [turn, setTurn] = useState(() => startTurn(tasks[0]));
+  const [finished, setFinished] = useState<Turn[]>([]);
+  const index = tasks.indexOf(turn.task);
+
+  return {
+    tasks,
+    index,
+    turn,
+    finished,
+    saver,
+    changeAnswer: useCallback(
+      (change: (answer: Answer) => Answer) =>
+        setTurn(current => withAnswer(current, change)),
+      [],
+    ),
+    noteHelp: () => setTurn(withHelp),
+    check(): Turn {
+      const next = checked(turn);
+      setTurn(next);
+      if (isOver(next.phase)) {
+        saver.save({
+          id: uuid(),
+          profileId: child.id,
+          answeredAt: new Date().toISOString(),
+          ...outcomeOf(next),
+        });
+      }
+      return next;
+    },
+    goOn() {
+      setFinished([...finished, turn]);
+      if (index + 1 < tasks.length) {
+        setTurn(startTurn(tasks[index + 1]));
+      }
+    },
+  };
+}
