@@ -47,10 +47,7 @@ export function afterStrike(gate: GateState, now: number): GateState {
 }
 
 /** A clock that was set back counts as no time passed, never as less. */
-export function secondsLocked({ lockedAt }: GateState, now: number): number {
-  if (lockedAt === null) {
-    return 0;
-  }
+export function secondsLocked(lockedAt: number, now: number): number {
   const passed = Math.max(0, now - lockedAt) / 1000;
   return Math.max(0, Math.ceil(LOCK_SECONDS - passed));
 }

@@ -1,3 +1,4 @@
+import { avatars } from '../content/avatars';
 import type { Profile } from './records';
 
 export const MAX_PROFILES = 8;
@@ -44,4 +45,10 @@ export function profileRefusal(
     return 'nameTaken';
   }
   return undefined;
+}
+
+/** The first avatar that no child has, since children find their tile by it. */
+export function freeAvatarId(profiles: Profile[]): number {
+  const taken = profiles.map(profile => profile.avatarId);
+  return avatars.findIndex((_, index) => !taken.includes(index + 1)) + 1;
 }
