@@ -4,7 +4,8 @@ import { wordOf } from '../words';
 
 const tryAll =
   'Sprich das Nomen mit „der“, „die“ und „das“. Was klingt richtig?';
-const fromDefinite = 'Aus „der“ und „das“ wird „ein“. Aus „die“ wird „eine“.';
+const fromDefinite =
+  'Passt „der“ oder „das“, heißt es „ein“. Passt „die“, heißt es „eine“.';
 
 const chooseDefinite = choose({
   prompt: 'Welcher Artikel gehört zum Nomen?',
@@ -33,7 +34,7 @@ const pickArticle = pick({
 });
 const pickNoun = pick({
   prompt: 'Zu welchem Nomen gehört der Artikel?',
-  hint: 'Zwischen Artikel und Nomen kann ein Wort stehen, das sagt, wie etwas ist.',
+  hint: 'Suche den Artikel. Lies weiter, bis ein Wort für ein Tier oder ein Ding kommt.',
 });
 const mark = capitals({
   prompt: 'Tippe Satzanfang und Nomen an.',
@@ -70,13 +71,13 @@ export default (): SetDraft[] => [
     title: 'Artikel zuordnen',
     rounds: [
       [
-        join({ der: 'Mond', die: 'Rose', das: 'Auto' }),
+        join({ der: 'Mond', die: 'Birne', das: 'Auto' }),
         join({ der: 'Fisch', die: 'Maus', das: 'Schaf' }),
         join({ der: 'Fuß', die: 'Hand', das: 'Auge' }),
         join({ der: 'Apfel', die: 'Zwiebel', das: 'Brot' }),
         byDefinite({ der: ['Tisch', 'Stuhl'], die: ['Lampe', 'Tür'] }),
-        byDefinite({ die: ['Wurzel'], das: ['Gras', 'Blatt', 'Wasser'] }),
-        byDefinite({ der: ['Regen', 'Wind'], die: ['Wolke'], das: ['Eis'] }),
+        byDefinite({ die: ['Wurzel'], das: ['Gras', 'Blatt', 'Holz'] }),
+        byDefinite({ der: ['Schnee', 'Wind'], die: ['Wolke'], das: ['Licht'] }),
         byDefinite({ der: ['Satz'], die: ['Zahl', 'Klasse'], das: ['Wort'] }),
       ],
     ],
@@ -96,7 +97,7 @@ export default (): SetDraft[] => [
         byIndefinite({ ein: ['Hund', 'Pferd'], eine: ['Katze', 'Kuh'] }),
         byIndefinite({ ein: ['Clown'], eine: ['Hexe', 'Frau', 'Tante'] }),
         byIndefinite({ ein: ['Euro', 'Cent', 'Ring'], eine: ['Kette'] }),
-        byIndefinite({ ein: ['Junge', 'Name'], eine: ['Quelle', 'Gabel'] }),
+        byIndefinite({ ein: ['Hase', 'Name'], eine: ['Quelle', 'Gabel'] }),
       ],
     ],
   },

@@ -72,7 +72,7 @@ export default (): SetDraft[] => [
         fill('Ali schen[k]t mir ein Bild.', 'g'),
         fill('Du zei[g]st mir den Weg.', 'k'),
         fill('Die Katze lie[g]t auf dem Sofa.', 'k'),
-        fill('Der Stein sin[k]t auf den Grund.', 'g'),
+        fill('Ida len[k]t den Roller.', 'g'),
       ],
     ],
   },
@@ -87,7 +87,7 @@ export default (): SetDraft[] => [
         fill('Papa pum[p]t den Ball auf.', 'b'),
         fill('Die Lehrerin lo[b]t die Klasse.', 'p'),
         fill('Du he[b]st die Kiste hoch.', 'p'),
-        fill('Die Grille zir[p]t im Gras.', 'b'),
+        fill('Der Zug sto[pp]t am Bahnhof.', 'bb'),
       ],
     ],
   },
@@ -100,7 +100,7 @@ export default (): SetDraft[] => [
           k: ['er dan[k]t', 'er mer[k]t'],
         }),
         byLetter({
-          b: ['er ü[b]t', 'er lie[b]t', 'er blei[b]t'],
+          b: ['er ü[b]t', 'er kle[b]t', 'er blei[b]t'],
           p: ['er hu[p]t'],
         }),
         byLetter({

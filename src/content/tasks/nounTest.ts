@@ -14,7 +14,7 @@ const nounOrNot = sort(
   { upperCase: true },
 );
 const pickCountable = pick({
-  prompt: 'Welches Wort hat eine Mehrzahl?',
+  prompt: 'Wovon kann es viele geben?',
   hint: 'Probiere es mit jedem Wort so: ein Stuhl, viele Stühle.',
 });
 const relatedNoun = related({
@@ -81,14 +81,14 @@ export default (): SetDraft[] => [
     title: 'Gibt es viele davon?',
     rounds: [
       [
-        countable('Maus', ['raus', 'baut']),
+        countable('Maus', ['raus', 'aus']),
         countable('Tisch', ['frisch', 'zwischen']),
         countable('Bein', ['fein', 'bei']),
         countable('Wald', ['bald', 'kalt']),
         countable('Dach', ['doch', 'wach']),
         countable('Licht', ['nicht', 'leicht']),
-        countable('Jahr', ['wahr', 'sehr', 'war']),
-        countable('Nacht', ['lacht', 'nach', 'noch']),
+        countable('Jahr', ['wahr', 'sehr', 'klar']),
+        countable('Nacht', ['nicht', 'nach', 'noch']),
       ],
     ],
   },
@@ -138,12 +138,12 @@ export default (): SetDraft[] => [
     title: 'Die Probe im Satz',
     rounds: [
       [
-        mark('Ich habe eine gute Idee.'),
+        mark('Ich habe eine Idee.'),
         mark('Hast du heute Zeit für mich?'),
-        mark('Mein Partner macht oft Quatsch.'),
+        mark('Mein Bruder macht oft Quatsch.'),
         mark('Das Ende der Geschichte ist lustig.'),
         write('Wir warten eine [Stunde].'),
-        write('Im Keller ist es [dunkel].'),
+        write('Im Keller ist es [kalt].'),
         write('Das ist ein schöner [Name].'),
         write('Der Weg ist nicht [weit].'),
       ],

@@ -75,7 +75,7 @@ export default (): SetDraft[] => [
           'kein Nomen': ['schön'],
         }),
         nounOrNot({
-          Nomen: ['Ei', 'Schwester'],
+          Nomen: ['Kuh', 'Schwester'],
           'kein Nomen': ['hinter', 'eng'],
         }),
         findNoun('Kaiser', ['weiter', 'wieder', 'über']),

@@ -108,7 +108,7 @@ export default (): SetDraft[] => [
         inSentence('Im Zirkus tanzt ein [Clown].', ['Clowns']),
         inSentence('Auf dem Tisch steht eine [Vase].', ['Vasen']),
         inSentence('Samira ist schon sieben [Jahre] alt.', ['Jahr']),
-        inSentence('Vor der Schule warten zwei [Buben].', ['Bub']),
+        inSentence('Vor der Schule warten zwei [Busse].', ['Bus']),
         inSentence('Die [Ziege] springt über den Zaun.', ['Ziegen']),
         inSentence('Die [Zahlen] stehen an der Tafel.', ['Zahl']),
         inSentence('Die [Pflanze] braucht viel Wasser.', ['Pflanzen']),

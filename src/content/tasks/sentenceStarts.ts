@@ -1,4 +1,5 @@
 import { capitals, choose, gap, pick } from '../builders';
+import { readLine } from '../builders/line';
 import type { SetDraft } from '../types';
 
 const lookBefore =
@@ -12,7 +13,7 @@ const starts = capitals(
   { only: 'starts' },
 );
 const word = choose({ prompt: 'Groß oder klein? Tippe an.', hint: lookBefore });
-const letter = gap({ prompt: 'Groß oder klein? Tippe an.', hint: lookBefore });
+const fill = gap({ prompt: 'Groß oder klein? Tippe an.', hint: lookBefore });
 const pickStart = pick({
   prompt: 'Mit welchem Wort beginnt der zweite Satz?',
   hint: 'Hier fehlt ein Punkt. Lies laut: Wo machst du eine Pause?',
@@ -21,6 +22,11 @@ const allCapitals = capitals({
   prompt: 'Tippe Satzanfänge und Nomen an.',
   hint: 'Suche in jedem Satz das erste Wort. Suche dann alle Nomen und Namen.',
 });
+
+const letter = (text: string, wrong: string[]) =>
+  fill(text, wrong, { summary: readLine(text).whole });
+const oneSentence = (text: string) =>
+  allCapitals(text, { prompt: 'Tippe Satzanfang und Nomen an.' });
 
 /** Shows two sentences run together, without the first full stop. */
 const secondStart = (first: string, second: string, wrong: string[]) => {
@@ -94,10 +100,10 @@ export default (): SetDraft[] => [
           'weg',
           'hat',
         ]),
-        allCapitals('Der Computer ist neu.'),
-        allCapitals('Im Frühling wird es warm.'),
-        allCapitals('Über dem Haus fliegt ein Rabe.'),
-        allCapitals('So ein Apfel kostet fünfzig Cent.'),
+        oneSentence('Der Computer ist neu.'),
+        oneSentence('Im Frühling wird es warm.'),
+        oneSentence('Über dem Haus fliegt ein Rabe.'),
+        oneSentence('So ein Heft kostet nicht viel Geld.'),
       ],
     ],
   },

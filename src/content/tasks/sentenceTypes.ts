@@ -117,8 +117,8 @@ export default (): SetDraft[] => [
           'Wie groß ist der Ball?',
         ]),
         askFor('Das Eis kostet zwei Euro.', 'Was kostet das Eis?', [
-          'Wer mag Eis?',
-          'Wo gibt es Eis?',
+          'Wer kauft das Eis?',
+          'Wie schmeckt das Eis?',
         ]),
         askFor('Nein, ich bin nicht müde.', 'Bist du müde?', [
           'Wer ist müde?',
@@ -129,8 +129,8 @@ export default (): SetDraft[] => [
           'Wie heißt dein Onkel?',
         ]),
         askFor('Tim fehlt, weil er krank ist.', 'Warum fehlt Tim?', [
-          'Wo wohnt Tim?',
-          'Wie alt ist Tim?',
+          'Wann fehlt Tim?',
+          'Wie lange fehlt Tim?',
         ]),
       ],
     ],
@@ -181,7 +181,7 @@ export default (): SetDraft[] => [
         stopOrQuestion('Kannst du schon schwimmen[?]', ['.']),
         stopOrQuestion('Meine Eltern und ich reisen gern[.]', ['?']),
         stopOrQuestion('Sollen wir malen oder rechnen[?]', ['.']),
-        stopOrQuestion('Ich frage meinen Vater[.]', ['?']),
+        stopOrQuestion('Morgen helfe ich meinem Vater[.]', ['?']),
       ],
     ],
   },

@@ -20,7 +20,7 @@ const writePerson = typedGap({
 });
 const write = dictation({
   prompt: 'Hör zu und schreibe das Wort.',
-  hint: 'Denke an die Grundform. Schreibe den Stamm und dann die Endung.',
+  hint: 'Schwinge erst die Grundform. Schreibe dann die Form aus dem Satz.',
 });
 
 export default (): SetDraft[] => [
@@ -122,7 +122,9 @@ export default (): SetDraft[] => [
         writeBase('du tauchst – [tauchen]'),
         writePerson('wir lernen – ich [lerne]'),
         writePerson('wir holen – du [holst]'),
-        writePerson('wir warten – er [wartet]'),
+        writePerson('wir warten – er [wartet]', {
+          hint: 'Denke an: wir reiten, er reitet.',
+        }),
         write('Nora [hört] gern Musik.'),
         write('Du [turnst] auf der Matte.'),
         write('Der Ball [rollt] ins Tor.'),

@@ -22,10 +22,17 @@ const fitting = choose({
 });
 const pickVerb = pick({ prompt: 'Tippe das Verb an.', hint: canDo });
 const verbOrNot = sort({ prompt: 'Sortiere: Verb oder nicht?', hint: canDo });
-const byClass = sort(
+const verbOrAdjective = sort(
   {
     prompt: 'Sortiere nach der Wortart.',
     hint: 'Was tut jemand? Das ist ein Verb. Wie ist etwas? Das ist ein Adjektiv.',
+  },
+  { upperCase: true },
+);
+const byClass = sort(
+  {
+    prompt: 'Sortiere nach der Wortart.',
+    hint: 'Passt ein Artikel davor? Tut das jemand? Oder sagt das Wort, wie etwas ist?',
   },
   { upperCase: true },
 );
@@ -119,9 +126,9 @@ export default (): SetDraft[] => [
           'Auf der Bank sitzt ein alter Mann.',
         ),
         findVerb(
-          'Brauchst',
+          'Suchst',
           ['du', 'neuen', 'Stift'],
-          'Brauchst du einen neuen Stift?',
+          'Suchst du deinen neuen Stift?',
         ),
       ],
     ],
@@ -130,10 +137,19 @@ export default (): SetDraft[] => [
     title: 'Nomen, Verb, Adjektiv',
     rounds: [
       [
-        byClass({ Verb: ['lacht', 'singt'], Adjektiv: ['warm', 'lustig'] }),
-        byClass({ Verb: ['bringt', 'holt', 'fragt'], Adjektiv: ['kalt'] }),
-        byClass({ Verb: ['lernt'], Adjektiv: ['leicht', 'klug', 'bunt'] }),
-        byClass({ Nomen: ['Hund'], Verb: ['bellt'], Adjektiv: ['lieb'] }),
+        verbOrAdjective({
+          Verb: ['lacht', 'singt'],
+          Adjektiv: ['warm', 'lustig'],
+        }),
+        verbOrAdjective({
+          Verb: ['bringt', 'holt', 'fragt'],
+          Adjektiv: ['kalt'],
+        }),
+        verbOrAdjective({
+          Verb: ['lernt'],
+          Adjektiv: ['leicht', 'klug', 'bunt'],
+        }),
+        byClass({ Nomen: ['Hund'], Verb: ['bellt'], Adjektiv: ['klein'] }),
         byClass({
           Nomen: ['Pferd', 'Stall'],
           Verb: ['rennt'],

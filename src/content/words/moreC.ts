@@ -17,8 +17,7 @@ export default () => [
   verb('pie-pen'),
   verb('pum-pen'),
   verb('qua-ken'),
-  verb('sin-ken'),
   verb('stin-ken'),
+  verb('stop-pen'),
   verb('tan-ken'),
-  verb('zir-pen'),
 ];
