@@ -19,7 +19,7 @@ const findSingular = related({
 });
 const findRelative = related({
   prompt: 'Welches Wort ist verwandt?',
-  hint: 'Verwandte Wörter klingen ähnlich, und ihre Bedeutung gehört zusammen.',
+  hint: 'Verwandte Wörter klingen ähnlich und haben etwas miteinander zu tun.',
   spoken: true,
 });
 const join = pairs({
@@ -98,13 +98,13 @@ export default (): SetDraft[] => [
     rounds: [
       [
         group({ ä: ['M[ä]nner', 'D[ä]cher'], e: ['F[e]nster', 'Pf[e]rde'] }),
-        group({ ä: ['Schr[ä]nke'], e: ['T[e]ller', 'W[e]spen', 'Zw[e]rge'] }),
+        group({ ä: ['L[ä]nder'], e: ['T[e]ller', 'W[e]spen', 'Zw[e]rge'] }),
         group({ ä: ['Gl[ä]ser', 'M[ä]ntel', 'K[ä]mme'], e: ['H[e]rzen'] }),
         group({
           ä: ['er tr[ä]gt', 'er f[ä]hrt'],
           e: ['er kl[e]bt', 'er r[e]chnet'],
         }),
-        group({ ä: ['l[ä]nger', 'st[ä]rker', 'kr[ä]ftig'], e: ['g[e]lb'] }),
+        group({ ä: ['l[ä]nger', 'st[ä]rker', 'kr[ä]ftig'], e: ['fr[e]cher'] }),
         byHeart('Käse', ['Kälte', 'Äste'], {
           summary: 'Käse ist ein Merkwort.',
         }),

@@ -4,7 +4,7 @@ import type { SetDraft } from '../types';
 const rule =
   'Suche ein verwandtes Wort mit au. Findest du keins, schreibst du meistens eu.';
 const family =
-  'Verwandte Wörter klingen ähnlich, und ihre Bedeutung gehört zusammen.';
+  'Verwandte Wörter klingen ähnlich und haben etwas miteinander zu tun.';
 
 const findRelative = related({
   prompt: 'Welches Wort ist verwandt?',
@@ -16,12 +16,19 @@ const findHelper = related({
   spoken: true,
 });
 const join = pairs({ prompt: 'Verbinde die verwandten Wörter.', hint: family });
+// A word without a sentence is hard to read with a gap. Hearing it gives
+// nothing away, since äu and eu sound the same.
 const fillPlural = gap({
   prompt: 'Fehlt äu oder eu?',
   hint: 'Bilde die Einzahl. Hat sie ein au, schreibst du äu.',
+  spoken: true,
+});
+const group = sort({
+  prompt: 'Sortiere: Fehlt äu oder eu?',
+  hint: rule,
+  spoken: true,
 });
 const fill = gap({ prompt: 'Fehlt äu oder eu?', hint: rule });
-const group = sort({ prompt: 'Sortiere: Fehlt äu oder eu?', hint: rule });
 const complete = typedGap({
   prompt: 'Schreibe äu oder eu in die Lücke.',
   hint: rule,
@@ -106,14 +113,14 @@ export default (): SetDraft[] => [
           eu: ['Sch[eu]ne', 'B[eu]tel', 'Spielz[eu]g'],
         }),
         group({
-          äu: ['M[äu]schen', 'B[äu]mchen', 'H[äu]schen'],
+          äu: ['M[äu]schen', 'B[äu]mchen', 'L[äu]ferin'],
           eu: ['Fr[eu]ndin'],
         }),
         group({
           äu: ['aufr[äu]men', 's[äu]bern'],
           eu: ['fr[eu]en', 'st[eu]ern'],
         }),
-        fill('Der Verk[äu]fer gibt mir zehn Cent.', ['eu'], {
+        fill('Der Verk[äu]fer gibt mir zehn Cent zurück.', ['eu'], {
           summary: 'Verkäufer – verkaufen',
         }),
         fill('Wir erleben ein Abent[eu]er.', ['äu'], {
@@ -132,7 +139,9 @@ export default (): SetDraft[] => [
     title: 'Selbst schreiben',
     rounds: [
       [
-        complete('Unsere B[äu]che sind voll.', { summary: 'Bäuche – Bauch' }),
+        complete('Vom Lachen tun uns die B[äu]che weh.', {
+          summary: 'Bäuche – Bauch',
+        }),
         complete('Im Bus sitzen viele L[eu]te.', {
           summary: 'Leute: kein Wort mit au',
         }),

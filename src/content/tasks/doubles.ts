@@ -22,13 +22,16 @@ const write = dictation({
   prompt: 'Hör zu und schreibe das Wort.',
 });
 
-const sorting = { ...listening, prompt: 'Wie sind die Mitlaute in der Mitte?' };
+const sorting = {
+  ...listening,
+  prompt: 'Sortiere nach den Mitlauten in der Mitte.',
+};
 const group = sort(sorting);
 const groupByEar = sort(sorting, { pictures: true });
 
 const oneOrTwo = gap({
   prompt: 'Hör zu. Einfach oder doppelt?',
-  hint: 'Hörst du nach dem kurzen König nur einen Mitlaut? Dann schreibe ihn doppelt.',
+  hint: 'Hörst du nach dem kurzen König nur einen Mitlaut? Nur dann wird er verdoppelt.',
   spoken: true,
 });
 const fit = choose({

@@ -93,7 +93,7 @@ export default (): SetDraft[] => [
           'Fr[eu]nd': 'eu',
           'Z[au]n': 'au',
           'Zw[ei]g': 'ei',
-          'T[ie]r': 'ie',
+          'D[ie]b': 'ie',
         }),
         count({ '1 König': ['Brot', 'Tisch'], '2 Könige': ['Dose', 'Opa'] }),
         count({ '1 König': ['Stern', 'Baum', 'Hai'], '2 Könige': ['Vase'] }),

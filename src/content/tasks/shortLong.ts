@@ -25,7 +25,7 @@ const fit = choose({
 });
 const fill = gap({
   prompt: 'Hör zu. Fehlt i oder ie?',
-  hint: 'Klingt das i kurz oder lang? Ein langes i schreibst du meistens mit e.',
+  hint: 'Klingt das i kurz oder lang? Ein langes i schreibst du meistens ie.',
   spoken: true,
 });
 const write = dictation({
@@ -70,7 +70,7 @@ export default (): SetDraft[] => [
         group({ kurz: ['Affe'], lang: ['Name', 'Gabel', 'Rabe'] }),
         group({ kurz: ['Suppe', 'Mutter', 'Stunde'], lang: ['Bruder'] }),
         group({ kurz: ['Ente', 'Teller'], lang: ['Esel', 'Feder'] }),
-        group({ kurz: ['Woche', 'Dach', 'Tasche'], lang: ['Kuchen'] }),
+        group({ kurz: ['Woche', 'Knochen', 'Tasche'], lang: ['Kuchen'] }),
       ],
     ],
   },
@@ -84,7 +84,7 @@ export default (): SetDraft[] => [
         fit('Tim ist müde und geht ins [Bett].', ['Beet']),
         fit('Die Kühe schlafen im [Stall].', ['Stahl']),
         fit('Der Käfer hat zwei [Fühler] am Kopf.', ['Füller']),
-        fit('Mia steht in der [Mitte] des Kreises.', ['Miete']),
+        fit('Mia sitzt in der [Mitte].', ['Miete']),
         fit('Im Meer schwimmt ein [Wal].', ['Wall']),
       ],
     ],

@@ -51,7 +51,7 @@ export default (): SetDraft[] => [
         join('Sofa', 'Blume', 'Auto'),
         join('Pinsel', 'Lampe', 'Bruder'),
         join('Vogel', 'Kerze', 'Salat', 'Eimer'),
-        join('Löffel', 'Kinder', 'Tulpe', 'Wurzel'),
+        join('Rose', 'Kinder', 'Tulpe', 'Wurzel'),
         fill('die Me[lo]ne', ['la', 'mo']),
         fill('der Papa[gei]', ['gau', 'bei']),
         fill('das Kro[ko]dil', ['ka', 'to']),
@@ -84,7 +84,7 @@ export default (): SetDraft[] => [
         riddle('Er kommt nach dem Winter.', 'Frühling', ['Som', 'lung']),
         riddle('Möhren und Erbsen gehören dazu.', 'Gemüse', ['Gu', 'mö']),
         riddle('Er zeigt dir Tage und Monate.', 'Kalender', ['Ko', 'lun']),
-        riddle('Er hat Tasten und eine Maus.', 'Computer', ['Kla', 'pi']),
+        riddle('Sie leuchtet nachts an der Straße.', 'Laterne', ['Li', 'tor']),
         riddle('Sie ist süß und kommt aufs Brot.', 'Marmelade', ['Mur', 'lo']),
       ],
     ],
@@ -93,7 +93,9 @@ export default (): SetDraft[] => [
     title: 'Riesenwörter',
     rounds: [
       [
-        build('Kokosnuss', ['Ka', 'kis']),
+        build('Kokosnuss', ['Ka', 'kis'], {
+          clue: 'Sie wächst an einer Palme.',
+        }),
         build('Schildkröte', ['Schald', 'kra']),
         build('Schmetterling', ['Schmat', 'lung']),
         build('Hubschrauber', ['Hob', 'schrei']),

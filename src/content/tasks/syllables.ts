@@ -81,7 +81,7 @@ export default (): SetDraft[] => [
         count('Frosch'),
         count('Schokolade'),
         group({ '1 Silbe': ['Buch', 'Salz'], '2 Silben': ['Rabe', 'Ende'] }),
-        group({ '1 Silbe': ['Pferd'], '2 Silben': ['Tage', 'Wege', 'Buben'] }),
+        group({ '1 Silbe': ['Pferd'], '2 Silben': ['Tage', 'Wege', 'Augen'] }),
         group({
           '2 Silben': ['Stunde', 'Kleider', 'Bilder'],
           '3 Silben': ['Gemüse'],
