@@ -1,5 +1,4 @@
-import { strategies, topics } from './topics';
-import type { StrategyId } from './types';
+import { strategies, topics, type StrategyId } from './topics';
 
 export type TrophyCondition =
   | { kind: 'strategyMastered'; strategyId: StrategyId }

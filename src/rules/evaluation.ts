@@ -1,5 +1,11 @@
-import { strategies, topics, topicsOf, type TopicId } from '../content/topics';
-import type { MistakeKind, StrategyId } from '../content/types';
+import {
+  strategies,
+  topics,
+  topicsOf,
+  type StrategyId,
+  type TopicId,
+} from '../content/topics';
+import type { MistakeKind } from '../content/types';
 import type { Attempt, SetResult } from './records';
 import { topicStars } from './stars';
 
