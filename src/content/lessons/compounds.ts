@@ -11,7 +11,7 @@ import {
 
 const onlyOneNoun: Reason = {
   kind: 'boundary',
-  tip: 'Auch ein langes Wort kann nur ein Nomen sein. Prüfe beide Teile.',
+  tip: 'Nicht in jedem langen Wort stecken zwei Nomen. Findest du wirklich zwei?',
 };
 const nounOverlooked: Reason = {
   kind: 'boundary',
@@ -86,7 +86,7 @@ export const name = choose({
 const layNouns = blockTiles(
   {
     prompt: 'Baue das passende Nomen.',
-    hint: 'Suche die zwei Nomen. Das Nomen, das sagt, was es ist, kommt nach hinten.',
+    hint: 'Suche die zwei Nomen. Welches sagt, was es ist? Das kommt nach hinten.',
     example: [
       ['Eine Jacke für den Regen: Das sind zwei Nomen.', 'Jacke Regen'],
       [
@@ -124,9 +124,9 @@ const chooseArticle = choose({
   prompt: 'Welcher Artikel passt?',
   hint: 'Schau auf das letzte Nomen. Es gibt seinen Artikel weiter.',
   example: [
-    ['Es heißt der Apfel, aber die Torte.', 'Apfel Torte'],
+    ['Es heißt „der Apfel“, aber „die Torte“.', 'Apfel Torte'],
     ['Das letzte Nomen bestimmt den Artikel.', 'Torte'],
-    ['Darum heißt es die Apfeltorte.', 'Apfel+torte'],
+    ['Darum heißt es „die Apfeltorte“.', 'Apfel+torte'],
   ],
 });
 

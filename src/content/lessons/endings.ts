@@ -30,9 +30,14 @@ const missedEndingOf = (verb: string) =>
 
 export const noKing = spellingTips.kingsToCount;
 export const hissesTwice = spellingTips.endingAfterHiss;
-export const otherPerson: Reason = {
+// Thinking of the person alone would lead to the other wrong option: badt, tanzst.
+export const otherPersonWithKing: Reason = {
   kind: 'ending',
-  tip: 'Sprich den ganzen Satz: Wer tut etwas? Dazu muss die Endung passen.',
+  tip: 'Der König in der Endung stimmt. Prüfe jetzt: Wer tut etwas?',
+};
+export const otherPersonAfterHiss: Reason = {
+  kind: 'ending',
+  tip: 'Sprich das Verb mit „du“. Der Stamm zischt schon. Was hörst du danach?',
 };
 
 /** Every wrong form gets the tip for the person that the sentence asks for. */
@@ -82,8 +87,8 @@ export const form = byPerson(
     hint: whoDoesIt,
     example: [
       ['Frage zuerst: Wer tut etwas?', 'ich du'],
-      ['Bei ich heißt es: Ich spiele im Hof.', 'spiel|e'],
-      ['Bei du wechselt die Endung: Du spielst im Hof.', 'spiel|st'],
+      ['Bei „ich“ heißt es: Ich spiele im Hof.', 'spiel|e'],
+      ['Bei „du“ wechselt die Endung: Du spielst im Hof.', 'spiel|st'],
     ],
   }),
 );
@@ -109,7 +114,7 @@ const cutEnding = explainedCut(
     hint: 'Suche zuerst den Stamm. Alles dahinter ist die Endung.',
     example: [
       [
-        'Sprich das Verb mit ich und mit du: ich hole, du holst.',
+        'Sprich das Verb mit „ich“ und mit „du“: ich hole, du holst.',
         'hol|e hol|st',
       ],
       ['Was gleich bleibt, ist der Stamm.', 'hol'],
@@ -132,8 +137,8 @@ export const fill = byPerson(
       hint: whoDoesIt,
       example: [
         ['Der Stamm steht schon da. Frage: Wer tut etwas?', 'spiel'],
-        ['Ein Kind spielt. Das ist die Endung wie bei er.', 'spiel|t'],
-        ['Viele Kinder spielen. Das ist die Endung wie bei wir.', 'spiel|en'],
+        ['Ein Kind spielt. Das ist die Endung wie bei „er“.', 'spiel|t'],
+        ['Viele Kinder spielen. Das ist die Endung wie bei „wir“.', 'spiel|en'],
       ],
     },
     { role: 'ending', say: 'options' },
@@ -150,7 +155,7 @@ const fillSpecialEnding = gap(
         'So kannst du es gut sprechen: du wartest, er wartet.',
         'wart|est wart|et',
       ],
-      ['Zischt der Stamm am Ende, reicht bei du ein t: du putzt.', 'putz|t'],
+      ['Zischt der Stamm am Ende, reicht bei „du“ ein t: du putzt.', 'putz|t'],
     ],
   },
   { role: 'ending', say: 'blank' },

@@ -9,7 +9,7 @@ import {
 
 const noPrefix: Reason = {
   kind: 'boundary',
-  tip: 'Halte den Anfang zu: Bleibt ein richtiges Wort übrig?',
+  tip: 'Halte bei jedem Wort den Anfang zu: Bleibt ein richtiges Wort übrig?',
 };
 const prefixOverlooked: Reason = {
   kind: 'boundary',
@@ -22,6 +22,16 @@ const endingCutOff: Reason = {
 const otherSense: Reason = {
   kind: 'meaning',
   tip: 'Das Wort gibt es, aber passt es auch zum Satz?',
+};
+const reasonByWrongPrefix: Record<'ver' | 'vor', Reason> = {
+  ver: {
+    kind: 'meaning',
+    tip: 'Hier zeigt jemand den anderen etwas. Welche Vorsilbe passt dazu?',
+  },
+  vor: {
+    kind: 'meaning',
+    tip: 'Hier zeigt niemand den anderen etwas. Sprich den Satz mit beiden Vorsilben.',
+  },
 };
 const otherVerb: Reason = {
   kind: 'family',
@@ -40,13 +50,13 @@ const cutPrefix = explainedCut(
     prompt: 'Schneide die Vorsilbe ab.',
     hint: 'Suche das Verb im Wort. Was davor steht, ist die Vorsilbe.',
     example: [
-      ['In mitbringen steckt das Verb bringen.', 'bring|en'],
+      ['In „mitbringen“ steckt das Verb „bringen“.', 'bring|en'],
       ['Davor steht ein kleiner Baustein: die Vorsilbe.', 'mit<'],
       ['Schneide direkt hinter der Vorsilbe.', 'mit<bring|en'],
     ],
   },
   'prefix',
-  noPrefix.tip,
+  'Halte den Anfang zu: Bleibt ein ganzes Verb übrig?',
 );
 
 export const split = (verb: string) =>
@@ -57,9 +67,12 @@ export const spot = explainedSort(
     prompt: 'Sortiere: mit oder ohne Vorsilbe?',
     hint: 'Steckt im Wort ein kürzeres Verb mit einem Baustein davor?',
     example: [
-      ['In mitkommen steht eine Vorsilbe vor dem Verb kommen.', 'mit<komm|en'],
       [
-        'Schenken beginnt gleich mit dem Stamm. Es hat keine Vorsilbe.',
+        'In „mitkommen“ steht eine Vorsilbe vor dem Verb „kommen“.',
+        'mit<komm|en',
+      ],
+      [
+        '„Schenken“ beginnt gleich mit dem Stamm. Es hat keine Vorsilbe.',
         'schenk|en',
       ],
     ],
@@ -73,8 +86,8 @@ const layPrefix = speakingTiles(
     hint: 'Sprich den Satz mit jeder Vorsilbe. Lege dann Vorsilbe, Stamm und Endung.',
     example: [
       ['Der Wasserhahn tropft. Probiere beide Vorsilben aus.', 'auf< zu<'],
-      ['Aufdrehen passt nicht. Dann kommt noch mehr Wasser.', 'auf<dreh|en'],
-      ['Zudrehen passt. Lege Vorsilbe, Stamm und Endung.', 'zu<dreh|en'],
+      ['„Aufdrehen“ passt nicht. Dann kommt noch mehr Wasser.', 'auf<dreh|en'],
+      ['„Zudrehen“ passt. Lege Vorsilbe, Stamm und Endung.', 'zu<dreh|en'],
     ],
   },
   'prefix',
@@ -89,7 +102,7 @@ const joinOpposites = pairs({
   example: [
     ['Du kannst eine Tür aufschließen.', 'auf<schließ|en'],
     ['Tausche nur die Vorsilbe.', 'auf< zu<'],
-    ['Zuschließen ist das Gegenteil.', 'zu<schließ|en'],
+    ['„Zuschließen“ ist das Gegenteil.', 'zu<schließ|en'],
   ],
 });
 
@@ -106,8 +119,11 @@ const chooseVerb = choose({
   hint: 'Sprich den Satz mit jedem Verb. Stell dir vor, was dann passiert.',
   example: [
     ['Die Vorsilbe verändert, was ein Verb bedeutet.', 'auf< zu<'],
-    ['Die Puppe friert. Aufdecken heißt: Die Decke kommt weg.', 'auf<deck|en'],
-    ['Zudecken passt, denn dann wird ihr warm.', 'zu<deck|en'],
+    [
+      'Die Puppe friert. „Aufdecken“ heißt: Die Decke kommt weg.',
+      'auf<deck|en',
+    ],
+    ['„Zudecken“ passt, denn dann wird ihr warm.', 'zu<deck|en'],
   ],
 });
 
@@ -120,24 +136,24 @@ const fillPrefix = gap(
     hint: 'Sprich den Satz mit beiden Vorsilben. Zeigt jemand den anderen etwas?',
     example: [
       ['Diese zwei Vorsilben klingen ähnlich.', 'vor< ver<'],
-      ['Vorrechnen heißt: Du zeigst anderen, wie es geht.', 'vor<rechn|en'],
-      ['Sich verrechnen heißt: Du machst einen Fehler.', 'ver<rechn|en'],
+      ['„Vorrechnen“ heißt: Du zeigst anderen, wie es geht.', 'vor<rechn|en'],
+      ['„Sich verrechnen“ heißt: Du machst einen Fehler.', 'ver<rechn|en'],
     ],
   },
   { role: 'prefix', say: 'options' },
 );
 
-export const fill = (text: string, wrong: string, picture?: string) =>
-  fillPrefix(text, { [wrong]: otherSense }, { picture });
+export const fill = (text: string, wrong: 'ver' | 'vor', picture?: string) =>
+  fillPrefix(text, { [wrong]: reasonByWrongPrefix[wrong] }, { picture });
 
 export const unmask = explainedSort(
   {
     prompt: 'Sortiere: mit oder ohne Vorsilbe?',
     hint: 'Mancher Anfang sieht nur aus wie eine Vorsilbe. Lies den Rest allein.',
     example: [
-      ['Halte bei bekleben den Anfang zu.', 'be<kleb|en'],
-      ['Kleben ist ein Wort. Die Vorsilbe ist also echt.', 'kleb|en'],
-      ['Bei Beutel bleibt kein Wort übrig. Es hat keine Vorsilbe.', 'Beutel'],
+      ['Halte bei „bekleben“ den Anfang zu.', 'be<kleb|en'],
+      ['„Kleben“ ist ein Wort. Die Vorsilbe ist also echt.', 'kleb|en'],
+      ['Bei „Beutel“ bleibt kein Wort übrig. Es hat keine Vorsilbe.', 'Beutel'],
     ],
   },
   reasonOfBasket,
@@ -147,7 +163,7 @@ const typeVerb = dictation({
   prompt: 'Hör zu und schreibe das Wort.',
   hint: 'Zerlege das Wort. Schreibe erst die Vorsilbe und hänge das Verb an.',
   example: [
-    ['Du hörst verrühren. Zerlege das Wort.', 'ver< rühr|en'],
+    ['Du hörst „verrühren“. Zerlege das Wort.', 'ver< rühr|en'],
     ['Eine Vorsilbe schreibst du immer gleich, diese zwei mit v.', 'ver< vor<'],
     ['Hänge das ganze Verb an. Kein Buchstabe fällt weg.', 'ver<rühr|en'],
   ],

@@ -8,6 +8,10 @@ const otherFamily: Reason = {
   kind: 'family',
   tip: 'Suche den Stamm in jedem Wort. Er steht nicht immer vorn.',
 };
+const similarStem: Reason = {
+  kind: 'family',
+  tip: 'Die zwei Stämme sehen fast gleich aus. Vergleiche jeden Buchstaben.',
+};
 const relativeOverlooked: Reason = {
   kind: 'family',
   tip: 'Noch ein Wort gehört zur Familie. Halte die anderen Bausteine zu.',
@@ -36,8 +40,17 @@ export const sameStart: Reason = {
   kind: 'family',
   tip: 'Das fängt nur ähnlich an. Vergleiche den ganzen Stamm.',
 };
+// A sort does not show which word is misplaced, so its tips cannot say „das“.
+export const oneRhymes: Reason = {
+  kind: 'family',
+  tip: 'Ein Wort reimt sich nur, gehört aber nicht zur Familie.',
+};
+export const oneStartsAlike: Reason = {
+  kind: 'family',
+  tip: 'Ein Wort fängt nur ähnlich an. Vergleiche den ganzen Stamm.',
+};
 export const otherKing: Reason = {
-  kind: 'derive',
+  kind: 'family',
   tip: 'Der König hat sich verändert. Denke dir seine zwei Punkte weg.',
 };
 export const otherStem: Reason = {
@@ -45,7 +58,7 @@ export const otherStem: Reason = {
   tip: 'Der König passt. Vergleiche jetzt auch die Mitlaute im Stamm.',
 };
 
-const sortByStem = (prompt: string) =>
+const sortByStem = (prompt: string, reason: Reason) =>
   explainedSort(
     {
       prompt,
@@ -56,7 +69,7 @@ const sortByStem = (prompt: string) =>
         ['Der Stamm kann auch in der Mitte stecken: ankleben.', 'an<kleb|en'],
       ],
     },
-    () => otherFamily,
+    () => reason,
     { pictures: true },
   );
 
@@ -66,10 +79,13 @@ const sortOutFamily = (prompt: string) =>
       prompt,
       hint: 'Suche den Stamm in jedem Wort. Sein König darf sich verändern.',
       example: [
-        ['Rauben und ausrauben haben denselben Stamm.', 'raub|en aus<raub|en'],
-        ['Auch Räuber gehört dazu. Aus au wird äu.', 'Räub>er'],
         [
-          'Stehlen bedeutet fast dasselbe, hat aber einen anderen Stamm.',
+          '„Rauben“ und „ausrauben“ haben denselben Stamm.',
+          'raub|en aus<raub|en',
+        ],
+        ['Auch „Räuber“ gehört dazu. Aus au wird äu.', 'Räub>er'],
+        [
+          '„Stehlen“ bedeutet fast dasselbe, hat aber einen anderen Stamm.',
           'stehl|en',
         ],
       ],
@@ -78,26 +94,29 @@ const sortOutFamily = (prompt: string) =>
   );
 
 // Baskets do not speak, so these prompts name them.
-export function families(baskets: Record<string, string[]>): Draft {
+const twoFamilies = (reason: Reason) => (baskets: Record<string, string[]>) => {
   const [one, other] = Object.keys(baskets);
-  return sortByStem(`Sortiere: „${one}“ oder „${other}“?`)(baskets);
-}
+  return sortByStem(`Sortiere: „${one}“ oder „${other}“?`, reason)(baskets);
+};
+
+export const families = twoFamilies(otherFamily);
+export const similarFamilies = twoFamilies(similarStem);
 
 export function oneFamily(
   baskets: Record<string, string[]>,
   reasons: Record<string, Reason>,
 ): Draft {
-  const [family] = Object.keys(baskets);
-  return sortOutFamily(`Was gehört zur ${family}?`)(baskets, reasons);
+  const [, stem] = Object.keys(baskets)[0].split(' ');
+  return sortOutFamily(`Was gehört zur Familie „${stem}“?`)(baskets, reasons);
 }
 
 export const relative = related({
   prompt: 'Welches Wort ist verwandt?',
   hint: 'Verwandte Wörter haben denselben Stamm. Suche ihn in jedem Wort.',
   example: [
-    ['Was ist mit rechnen verwandt? Suche den Stamm.', 'rechn|en'],
-    ['Zahl passt gut dazu, hat aber einen anderen Stamm.', 'Zahl'],
-    ['Rechnung hat denselben Stamm. Dieses Wort ist verwandt.', 'Rechn>ung'],
+    ['Was ist mit „rechnen“ verwandt? Suche den Stamm.', 'rechn|en'],
+    ['„Zahl“ passt gut dazu, hat aber einen anderen Stamm.', 'Zahl'],
+    ['„Rechnung“ hat denselben Stamm. Dieses Wort ist verwandt.', 'Rechn>ung'],
   ],
 });
 
@@ -149,18 +168,18 @@ export const hiddenRelative = related({
   prompt: 'Welches Wort ist verwandt?',
   hint: 'Suche denselben Stamm. Sein König darf sich verändern.',
   example: [
-    ['Was ist mit Haus verwandt? Maus reimt sich nur.', 'Haus Maus'],
-    ['Hütte bedeutet fast dasselbe, hat aber einen anderen Stamm.', 'Hütte'],
-    ['Häuschen ist verwandt. Im Stamm wird aus au ein äu.', 'Haus Häus>chen'],
+    ['Was ist mit „Haus“ verwandt? „Maus“ reimt sich nur.', 'Haus Maus'],
+    ['„Hütte“ bedeutet fast dasselbe, hat aber einen anderen Stamm.', 'Hütte'],
+    ['„Häuschen“ ist verwandt. Im Stamm wird aus au ein äu.', 'Haus Häus>chen'],
   ],
 });
 
 const copyStem: Omit<Lesson, 'prompt'> = {
   hint: 'Suche den Stamm im verwandten Wort. Schreibe dieselben Buchstaben.',
   example: [
-    ['Du willst Kühlung schreiben. Denke an kühlen.', 'kühl|en'],
+    ['Du willst „Kühlung“ schreiben. Denke an „kühlen“.', 'kühl|en'],
     ['Der Stamm behält alle Buchstaben, auch das stumme h.', 'kühl'],
-    ['Die Kühlung ist ein Nomen. Du schreibst es groß.', 'Kühl>ung'],
+    ['„Kühlung“ ist ein Nomen. Du schreibst es groß.', 'Kühl>ung'],
   ],
 };
 const typeStem = typedGap({
@@ -173,14 +192,29 @@ const typeWord = dictation({
 });
 const thinkOf = (model: string) => ({ clue: `Denke an „${model}“.` });
 
+const inBothCases = (word: string) => [
+  word.toLowerCase(),
+  word[0].toUpperCase() + word.slice(1),
+];
+
 export function fill(text: string, model: string) {
-  const { word, answers } = readLine(text);
-  const fromStemOn = word.slice(word.indexOf(answers[0]));
+  const {
+    word,
+    answers: [stem],
+  } = readLine(text);
+  const [before, after] = word.split(stem);
+  const tooLong = [word, before + stem, stem + after, model.split(' ').at(-1)!]
+    .filter(letters => letters !== stem)
+    .flatMap(inBothCases);
   return typeStem(text, {
     ...thinkOf(model),
-    reasons: sameReason([word, fromStemOn, model], moreThanStem),
+    reasons: sameReason(tooLong, moreThanStem),
   });
 }
 
+// A dictation does not speak its clue, so the hint says the model word.
 export const write = (text: string, model: string) =>
-  typeWord(text, thinkOf(model));
+  typeWord(text, {
+    ...thinkOf(model),
+    hint: `Schreibe den Stamm genauso wie in „${model}“.`,
+  });

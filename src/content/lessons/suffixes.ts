@@ -30,7 +30,7 @@ export const keptE: Reason = {
 };
 export const notDerived = spellingTips.deriveSmallThingFromAu;
 export const strangeKing: Reason = {
-  kind: 'derive',
+  kind: 'suffix',
   tip: 'Denke an das große Ding. Sein König bekommt nur zwei Punkte.',
 };
 const articleOfBigThing: Reason = {
@@ -77,9 +77,10 @@ const otherSuffix: Reason = {
   kind: 'suffix',
   tip: 'Sprich den Satz mit deinem Wort. Sagt man das so?',
 };
+const notExtended: Reason = { ...spellingTips.extendForGOrCh, kind: 'suffix' };
 const noSuffix: Reason = {
   kind: 'boundary',
-  tip: 'Halte das Ende zu: Bleibt ein verwandtes Wort übrig?',
+  tip: 'Halte bei jedem Wort das Ende zu: Bleibt ein verwandtes Wort übrig?',
 };
 const suffixOverlooked: Reason = {
   kind: 'boundary',
@@ -136,7 +137,7 @@ export const origin = related({
 const fillKing = gap(
   {
     prompt: 'Was fehlt in der Lücke?',
-    hint: 'Sprich das kleine Ding. Was passiert mit dem König vom großen Ding?',
+    hint: 'Sprich den Satz. Was passiert mit dem König, wenn etwas klein wird?',
     example: [
       [
         'Aus Topf wird Töpfchen. Der König bekommt zwei Punkte.',
@@ -160,8 +161,8 @@ const fillArticle = gap(
     prompt: 'Welcher Artikel passt?',
     hint: 'Schau auf die Nachsilbe. Sie bestimmt den Artikel.',
     example: [
-      ['Es heißt der Topf, aber das Töpfchen.', 'Topf Töpf>chen'],
-      ['Es heißt die Ente, aber das Entlein.', 'Ente Ent>lein'],
+      ['Es heißt „der Topf“, aber „das Töpfchen“.', 'Topf Töpf>chen'],
+      ['Es heißt „die Ente“, aber „das Entlein“.', 'Ente Ent>lein'],
       ['Diese Nachsilben bestimmen den Artikel.', '>chen >lein'],
     ],
   },
@@ -181,12 +182,9 @@ const layPerson = blockTiles({
   prompt: 'Baue das Wort für die Person.',
   hint: 'Lege zuerst den Stamm. Sprich dann den Satz: Wie endet das Wort?',
   example: [
-    ['Lege zuerst den Stamm, hier den von lesen.', 'les|en'],
+    ['Lege zuerst den Stamm, hier den von „lesen“.', 'les|en'],
     ['Ein Junge, der liest, ist ein Leser.', 'Les>er'],
-    [
-      'Ein Mädchen ist eine Leserin. Das zeigt die letzte Nachsilbe.',
-      'Les>er>in',
-    ],
+    ['Bei einem Mädchen kommt noch eine Nachsilbe dazu: Leserin.', 'Les>er>in'],
   ],
 });
 
@@ -197,7 +195,7 @@ const findCapitals = capitals({
   prompt: 'Tippe an, was groß sein muss.',
   hint: 'Nomen und den Satzanfang schreibst du groß. Achte auf die Nachsilben.',
   example: [
-    ['Tauchen ist ein Verb. Du schreibst es klein.', 'tauch|en'],
+    ['„Tauchen“ ist ein Verb. Du schreibst es klein.', 'tauch|en'],
     ['Mit diesen Nachsilben wird daraus eine Person.', '>er >in'],
     [
       'Taucher und Taucherin sind Nomen. Du schreibst sie groß.',
@@ -249,24 +247,30 @@ const fillLastSound = gap({
   prompt: 'Wie endet das Adjektiv?',
   hint: 'Am Ende klingen beide Nachsilben oft gleich. Schwinge das Wort weiter.',
   example: [
-    ['Durstig und festlich klingen am Ende oft gleich.', 'durst>ig fest>lich'],
+    [
+      '„Durstig“ und „festlich“ klingen am Ende oft gleich.',
+      'durst>ig fest>lich',
+    ],
     ['Schwinge weiter: eine durstige Katze. Du hörst ein g.', 'durst>ig|e'],
-    ['Schwinge weiter: eine festliche Musik. Du hörst ch.', 'fest>lich|e'],
+    ['Schwinge weiter: die festliche Musik. Du hörst ch.', 'fest>lich|e'],
   ],
 });
 
 export const lastSound = (text: string, wrong: string, summary: string) =>
-  fillLastSound(text, { [wrong]: spellingTips.extendForGOrCh }, { summary });
+  fillLastSound(text, { [wrong]: notExtended }, { summary });
 
 export const unmask = explainedSort(
   {
     prompt: 'Sortiere: mit oder ohne Nachsilbe?',
     hint: 'Manches Ende sieht nur aus wie eine Nachsilbe. Halte es zu und lies.',
     example: [
-      ['Halte bei Briefchen das Ende zu.', 'Brief>chen'],
-      ['Brief ist ein verwandtes Wort. Die Nachsilbe ist also echt.', 'Brief'],
+      ['Halte bei „Briefchen“ das Ende zu.', 'Brief>chen'],
       [
-        'Bei Zeichen bleibt kein Wort übrig. Es hat keine Nachsilbe.',
+        '„Brief“ ist ein verwandtes Wort. Die Nachsilbe ist also echt.',
+        'Brief',
+      ],
+      [
+        'Bei „Zeichen“ bleibt kein Wort übrig. Es hat keine Nachsilbe.',
         'Zeichen',
       ],
     ],
@@ -278,9 +282,12 @@ const typeWord = dictation({
   prompt: 'Hör zu und schreibe das Wort.',
   hint: 'Zerlege das Wort. Schreibe erst den Stamm und hänge die Nachsilbe an.',
   example: [
-    ['Du hörst Händchen. Das kommt von Hand, also mit ä und d.', 'Hand Händ|e'],
+    [
+      'Du hörst „Händchen“. Denke an Hand und Hände: mit ä und d.',
+      'Hand Händ|e',
+    ],
     ['Hänge die Nachsilbe an. Ein Nomen schreibst du groß.', 'Händ>chen'],
-    ['Handlich sagt, wie etwas ist. Das schreibst du klein.', 'hand>lich'],
+    ['„Durstig“ sagt, wie jemand ist. Das schreibst du klein.', 'durst>ig'],
   ],
 });
 

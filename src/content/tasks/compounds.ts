@@ -42,7 +42,7 @@ export default (): SetDraft[] => [
         ),
         name('Ein Mann aus Schnee ist ein [Schneemann].', {
           Schneeball: lastNoun,
-          Hampelmann: firstNoun,
+          Sandmann: firstNoun,
         }),
         name('Ein Schirm gegen Regen ist ein [Regenschirm].', {
           Regenmantel: lastNoun,
@@ -91,7 +91,7 @@ export default (): SetDraft[] => [
         }),
         name('Ein Ring für das Ohr ist ein [Ohrring].', {
           Ohrloch: lastNoun,
-          Armring: firstNoun,
+          Fingerring: firstNoun,
         }),
       ],
     ],
@@ -179,10 +179,10 @@ export default (): SetDraft[] => [
           'keinen Schmuck',
         ),
         riddle(
-          'Was ist aus Holz und hat eine Rinde?',
-          'der Baumstamm',
-          'der Stammbaum',
-          'einen Teil vom Baum',
+          'Was hat Bäume und einen Zaun?',
+          'der Obstgarten',
+          'das Gartenobst',
+          'nichts zum Essen',
         ),
         link('Sonnenblume', 'eine Blume, so gelb wie die Sonne', '~s'),
         link('Hundehütte', 'eine Hütte für den Hund', '~er'),
@@ -209,7 +209,7 @@ export default (): SetDraft[] => [
           'ein Fahrzeug',
         ),
         riddle(
-          'Was ist ein süßer Brei aus Körnern?',
+          'Was wird mit dem Löffel gegessen?',
           'der Milchreis',
           'die Reismilch',
           'kein Getränk',
@@ -240,8 +240,8 @@ export default (): SetDraft[] => [
         fill('Die Win[d]mühle ist schon alt.', 't', 'Winde – Windmühle'),
         write('Der [Regenwurm] lebt in der Erde.'),
         write('Im [Vogelnest] liegen Eier.'),
-        write('Ali baut eine [Sandburg].'),
-        write('Die Eiche ist ein [Laubbaum].'),
+        write('Das Reh steht am [Waldrand].'),
+        write('Der Wecker steht auf dem [Nachttisch].'),
         write('Der [Blumentopf] steht am Fenster.'),
       ],
     ],

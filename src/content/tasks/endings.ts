@@ -5,7 +5,8 @@ import {
   form,
   hissesTwice,
   noKing,
-  otherPerson,
+  otherPersonAfterHiss,
+  otherPersonWithKing,
   persons,
   special,
   split,
@@ -59,7 +60,7 @@ export default (): SetDraft[] => [
       ],
       [
         build('Ich [rufe] die Katze.', ['|st', '|t'], 'cat'),
-        build('Das Baby [weint] laut.', ['|st', '|en'], 'baby'),
+        build('Das Baby [weint] laut.', ['|st', '|en']),
         build('Du [machst] Musik.', ['|e', '|t'], 'guitar'),
         build('Wir [kochen] Nudeln.', ['|e', '|t'], 'spaghetti'),
         build('Jetzt [packe] ich den Koffer.', ['|t', '|en'], 'luggage'),
@@ -101,24 +102,24 @@ export default (): SetDraft[] => [
         special(
           'Ida bad[et] in der Wanne.',
           'baden',
-          { t: noKing, est: otherPerson },
+          { t: noKing, est: otherPersonWithKing },
           'bathtub',
         ),
         special(
           'Du red[est] sehr leise.',
           'reden',
-          { st: noKing, et: otherPerson },
+          { st: noKing, et: otherPersonWithKing },
           'speaking-head',
         ),
         special(
           'Du tanz[t] zur Musik.',
           'tanzen',
-          { st: hissesTwice, en: otherPerson },
+          { st: hissesTwice, en: otherPersonAfterHiss },
           'woman-dancing',
         ),
         special('Wie heiß[t] du?', 'heißen', {
           st: hissesTwice,
-          e: otherPerson,
+          e: otherPersonAfterHiss,
         }),
         baseForm('er schläft', 'schlafen', {
           schleifen: otherKing,
@@ -141,25 +142,25 @@ export default (): SetDraft[] => [
         special(
           'Ben reit[et] auf dem Pferd.',
           'reiten',
-          { t: noKing, est: otherPerson },
+          { t: noKing, est: otherPersonWithKing },
           'horse',
         ),
         special(
           'Du sitz[t] auf dem Sofa.',
           'sitzen',
-          { st: hissesTwice, en: otherPerson },
+          { st: hissesTwice, en: otherPersonAfterHiss },
           'couch-and-lamp',
         ),
         special(
           'Du find[est] den Schlüssel.',
           'finden',
-          { st: noKing, et: otherPerson },
+          { st: noKing, et: otherPersonWithKing },
           'key',
         ),
         special(
           'Wohin reis[t] du?',
           'reisen',
-          { st: hissesTwice, e: otherPerson },
+          { st: hissesTwice, e: otherPersonAfterHiss },
           'luggage',
         ),
         baseForm('er fängt', 'fangen', {

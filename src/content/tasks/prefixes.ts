@@ -118,11 +118,7 @@ export default (): SetDraft[] => [
           ['aus<', 'be<'],
           'pencil',
         ),
-        build(
-          'Die Teller sind nass. Tim soll sie [abtrocknen].',
-          ['ver<', 'ein<'],
-          'fork-and-knife-with-plate',
-        ),
+        build('Der Tisch ist schmutzig. Tim soll ihn [abwischen].', ['er<']),
         opposites({
           einrollen: 'ausrollen',
           aufklappen: 'zuklappen',
@@ -262,7 +258,7 @@ export default (): SetDraft[] => [
           'ohne Vorsilbe': ['Zucker'],
         }),
         unmask({
-          'mit Vorsilbe': ['erraten', 'Zuruf'],
+          'mit Vorsilbe': ['erraten', 'Zuhörer'],
           'ohne Vorsilbe': ['Erde', 'zupfen'],
         }),
       ],
@@ -292,7 +288,7 @@ export default (): SetDraft[] => [
           'ohne Vorsilbe': ['Zunge', 'zucken', 'Benzin'],
         }),
         unmask({
-          'mit Vorsilbe': ['erfinden', 'Anbau'],
+          'mit Vorsilbe': ['erfinden', 'Einkauf'],
           'ohne Vorsilbe': ['ernten', 'Erbse'],
         }),
       ],

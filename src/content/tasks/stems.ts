@@ -4,10 +4,13 @@ import {
   fill,
   hiddenRelative,
   oneFamily,
+  oneRhymes,
+  oneStartsAlike,
   relative,
   rhyme,
   sameStart,
   sameTopic,
+  similarFamilies,
   stemFirst,
   stemInside,
   synonym,
@@ -121,7 +124,7 @@ export default (): SetDraft[] => [
         stemInside('aussuchen', 'du suchst'),
         stemInside('Mitspieler', 'du spielst'),
         stemInside('Bewohner', 'du wohnst'),
-        families({
+        similarFamilies({
           steck: ['Stecker', 'einstecken', 'anstecken'],
           stell: ['aufstellen'],
         }),
@@ -130,7 +133,7 @@ export default (): SetDraft[] => [
             'Familie lauf': ['verlaufen', 'Läufer'],
             'andere Familie': ['verkaufen', 'Laub'],
           },
-          { Läufer: changedKing, verkaufen: rhyme, Laub: sameStart },
+          { Läufer: changedKing, verkaufen: oneRhymes, Laub: oneStartsAlike },
         ),
       ],
       [
@@ -140,7 +143,7 @@ export default (): SetDraft[] => [
         stemInside('bezahlen', 'du zahlst'),
         stemInside('Zuhörer', 'du hörst'),
         stemInside('Anrufer', 'du rufst'),
-        families({
+        similarFamilies({
           park: ['einparken'],
           pack: ['einpacken', 'auspacken', 'Verpackung'],
         }),
@@ -149,7 +152,7 @@ export default (): SetDraft[] => [
             'Familie kauf': ['einkaufen', 'Verkäufer'],
             'andere Familie': ['kauen', 'Haufen'],
           },
-          { Verkäufer: changedKing, kauen: sameStart, Haufen: rhyme },
+          { Verkäufer: changedKing, kauen: oneStartsAlike, Haufen: oneRhymes },
         ),
       ],
     ],
@@ -165,17 +168,18 @@ export default (): SetDraft[] => [
         hiddenRelative('laufen', 'der Läufer', {
           kaufen: rhyme,
           rennen: synonym,
+          'die Läuse': sameStart,
         }),
         hiddenRelative('der Traum', 'träumen', {
           'der Baum': rhyme,
-          schlafen: sameTopic,
+          'die Träne': sameStart,
         }),
         hiddenRelative('der Bäcker', 'backen', {
           'der Wecker': rhyme,
           kneten: sameTopic,
         }),
         hiddenRelative('die Zahl', 'zählen', {
-          'der Schal': rhyme,
+          'die Zähne': sameStart,
           rechnen: sameTopic,
         }),
         hiddenRelative('kalt', 'die Kälte', {
@@ -198,11 +202,11 @@ export default (): SetDraft[] => [
         }),
         hiddenRelative('kaufen', 'der Käufer', {
           'der Haufen': rhyme,
-          bezahlen: sameTopic,
+          'der Käfer': sameStart,
         }),
         hiddenRelative('der Schaum', 'schäumen', {
           'der Raum': rhyme,
-          schaukeln: sameStart,
+          schälen: sameStart,
         }),
         hiddenRelative('der Jäger', 'jagen', {
           'der Träger': rhyme,
@@ -213,7 +217,7 @@ export default (): SetDraft[] => [
           bürsten: sameTopic,
         }),
         hiddenRelative('warm', 'die Wärme', {
-          'der Alarm': rhyme,
+          'die Wände': sameStart,
           heiß: synonym,
         }),
         hiddenRelative('der Fänger', 'fangen', {
@@ -244,7 +248,7 @@ export default (): SetDraft[] => [
         fill('Ich will das Bild aus[mal]en.', 'Maler'),
         fill('Mama holt den [Bohr]er.', 'bohren'),
         fill('Die [Heiz]ung ist warm.', 'heizen'),
-        fill('Du musst die Suppe um[rühr]en.', 'Rührei'),
+        fill('Du musst die Suppe um[rühr]en.', 'du rührst'),
         write('Ein [Rollschuh] hat vier Räder.', 'rollen'),
         write('Der [Stecker] ist kaputt.', 'stecken'),
         write('Wir wollen das Zelt [aufstellen].', 'du stellst'),

@@ -81,9 +81,9 @@ export default (): SetDraft[] => [
           'die Hose': otherKing,
         }),
         king(
-          'Ein kleiner Hund ist ein H[ü]ndchen.',
+          'Ein kleiner Fuß ist ein F[ü]ßchen.',
           { u: sameKing, i: strangeKing },
-          'dog',
+          'foot',
         ),
         king(
           'Ein kleiner Baum ist ein B[äu]mchen.',
@@ -149,7 +149,7 @@ export default (): SetDraft[] => [
           '>er': makesMan,
           '|e': makesMany,
         }),
-        person('Der König winkt mit seiner Frau, der [Königin].', {
+        person('Neben dem König sitzt die [Königin].', {
           '>er': makesMan,
           '|e': makesMany,
         }),
@@ -171,12 +171,12 @@ export default (): SetDraft[] => [
           '>er': makesMan,
           '|en': makesMany,
         }),
-        person('Papa ist Pilot. Mama ist eine [Pilotin].', {
+        person('Papa ist Pilot. Mama ist [Pilotin].', {
           '>er': makesMan,
           '|en': makesMany,
         }),
         person('Lena turnt. Sie ist eine [Turnerin].', { '>chen': makesSmall }),
-        person('Samira zeichnet. Sie ist eine [Zeichnerin].', {
+        person('Samira siegt. Sie ist die [Siegerin].', {
           '>lein': makesSmall,
         }),
         capitalise('Der Reiter reitet in den Wald.'),
@@ -197,7 +197,7 @@ export default (): SetDraft[] => [
           'freundliche – freundlich',
         ),
         lastSound(
-          'Ali springt vom Turm. Er ist muti[g].',
+          'Ali traut sich viel. Er ist muti[g].',
           'ch',
           'mutige – mutig',
         ),
@@ -235,7 +235,7 @@ export default (): SetDraft[] => [
         ),
         unmask({
           'mit Nachsilbe': ['Sternchen', 'Hütchen'],
-          'ohne Nachsilbe': ['Drachen', 'sprechen'],
+          'ohne Nachsilbe': ['Drachen', 'Honig'],
         }),
         unmask({
           'mit Nachsilbe': ['mutig'],
