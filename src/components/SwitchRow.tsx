@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { colors, fontSizes, layout } from '../theme';
 import Label from './Label';
+import Tappable from './Tappable';
 
 type Props = {
   label: string;
@@ -9,31 +10,35 @@ type Props = {
   onChange: (value: boolean) => void;
 };
 
+// Only the browser's switch reads these.
+const inBrowser = { inert: true, activeThumbColor: colors.card };
+
+/** The whole row is the control, since a bare switch is too small for a thumb. */
 export default function SwitchRow({ label, hint, value, onChange }: Props) {
   return (
-    // The whole row takes a thumb; keyboards and screen readers use the switch.
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
+    <Tappable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
       onPress={() => onChange(!value)}
       style={styles.row}
     >
       <View style={styles.text}>
-        <Label aria-hidden bold>
-          {label}
-        </Label>
+        <Label bold>{label}</Label>
         <Label size={fontSizes.small} color={colors.quiet}>
           {hint}
         </Label>
       </View>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        thumbColor={colors.card}
-        trackColor={{ false: colors.disabled, true: colors.progress }}
-      />
-    </Pressable>
+      <View aria-hidden style={styles.untouchable}>
+        <Switch
+          value={value}
+          thumbColor={colors.card}
+          trackColor={{ false: colors.disabled, true: colors.progress }}
+          {...inBrowser}
+        />
+      </View>
+    </Tappable>
   );
 }
 
@@ -45,4 +50,5 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   text: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
 });

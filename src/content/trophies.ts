@@ -30,7 +30,7 @@ export const trophies: Trophy[] = [
     ({ id, title, picture }): Trophy => ({
       id: `master-${id}`,
       title: masterTitles[id],
-      howToEarn: `Hole 2 Sterne in jedem Thema von „${title}“.`,
+      howToEarn: `Hole bei „${title}“ in jedem Thema 2 Sterne.`,
       picture,
       condition: { kind: 'strategyMastered', strategyId: id },
     }),

@@ -17,7 +17,7 @@ export function useAdultUnlocked(): boolean {
   return useSelector(adultAccess.selectors.isUnlocked);
 }
 
-export function useAdultLock() {
+export function useAdultLock(): { lock(): void; unlock(): void } {
   const dispatch = useDispatch();
   return useMemo(
     () => ({

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Label, Screen } from '../../components';
 import useOnBackground from '../../device/useOnBackground';
@@ -8,12 +8,14 @@ import ReadFault from './ReadFault';
 
 type Props = { title: string; footer?: ReactNode; children: ReactNode };
 
-/** The frame of a tab behind the gate, with both ways of locking it again. */
+/** The frame of a tab behind the gate, which also locks it again. */
 export default function AdultTab({ title, footer, children }: Props) {
   const { t } = useTranslation();
   const { lock } = useAdultLock();
   const profiles = useProfilesQuery();
   useOnBackground(lock);
+  // After a render error nothing would be left to notice the background.
+  useEffect(() => lock, [lock]);
   return (
     <Screen
       inTab
