@@ -17,6 +17,8 @@ import type { ViewProps } from './parts/types';
 import useDragBoard, { type Point } from './parts/useDragBoard';
 import WordTile, { tileWidth } from './parts/WordTile';
 
+/** Syllables are short, so their tiles can be larger. */
+const SYLLABLE_BOOST = 4;
 const BOX = 'box';
 const BOX_INSETS = 20;
 const ARTICLE_WIDTH = 38;
@@ -30,6 +32,7 @@ export default function BuildWordView({
 }: ViewProps<'buildWord'>) {
   const { t } = useTranslation();
   const { width, wordSize, isShort } = useFrame();
+  const tileSize = wordSize + (task.payload.tiles[0].role ? 0 : SYLLABLE_BOOST);
   const board = useDragBoard();
   const [lifted, setLifted] = useState(-1);
   const { tiles } = task.payload;
@@ -40,7 +43,7 @@ export default function BuildWordView({
   const laidSize = sizeToFit(
     laid,
     width - BOX_INSETS - (article ? ARTICLE_WIDTH : 0),
-    wordSize,
+    tileSize,
   );
 
   function drop(tile: number, finger: Point) {
@@ -67,7 +70,7 @@ export default function BuildWordView({
     const { text, role } = tiles[tile];
     const isLaid = slot !== undefined;
     const shown = isLaid && role ? joined[slot] : text;
-    const size = isLaid ? laidSize : wordSize;
+    const size = isLaid ? laidSize : tileSize;
     return (
       <Draggable
         key={tile}
@@ -92,13 +95,21 @@ export default function BuildWordView({
             lostCapital={shown !== text}
           />
         ) : (
-          <WordTile piece={tiles[tile]} size={size} room={width} />
+          <WordTile
+            piece={tiles[tile]}
+            size={size}
+            room={width}
+            style={{
+              height: height - 6,
+              width: widthOf(tiles[tile], size, !isLaid),
+            }}
+          />
         )}
       </Draggable>
     );
   }
 
-  const height = blockHeight(wordSize);
+  const height = blockHeight(tileSize);
   return (
     <View style={[styles.board, !isShort && styles.spaced]}>
       <AnswerBox
@@ -141,7 +152,7 @@ export default function BuildWordView({
                 key={tile}
                 style={[
                   styles.hollow,
-                  { width: widthOf(piece, wordSize, true), height },
+                  { width: widthOf(piece, tileSize, true), height },
                 ]}
               />
             ) : (
@@ -149,7 +160,7 @@ export default function BuildWordView({
                 key={tile}
                 style={[
                   styles.place,
-                  { width: widthOf(piece, wordSize, true), height },
+                  { width: widthOf(piece, tileSize, true), height },
                   tile === lifted && styles.onTop,
                 ]}
               >
@@ -186,7 +197,7 @@ function widthOf({ text, role }: Piece, size: number, loose = false): number {
   }
   return role
     ? blockWidth({ text, role }, size, loose)
-    : Math.max(layout.target, tileWidth({ text }, size));
+    : Math.max(layout.target, tileWidth({ text }, size)) + (loose ? 12 : 0);
 }
 
 function sizeToFit(pieces: Piece[], room: number, size: number): number {

@@ -13,6 +13,7 @@ import useDragBoard from './parts/useDragBoard';
 import WordTile, { tileWidth } from './parts/WordTile';
 
 const ROW_GAP = 6;
+const MIN_LANE = 36;
 const HELD = { line: colors.title, fill: colors.gold };
 
 export default function MatchPairsView({
@@ -23,7 +24,7 @@ export default function MatchPairsView({
   onTake,
 }: ViewProps<'matchPairs'>) {
   const { t } = useTranslation();
-  const { width, wordSize, isShort, isRoomy } = useFrame();
+  const { width, wordSize, isShort } = useFrame();
   const board = useDragBoard();
   const [held, setHeld] = useState<string>();
   const { left, right } = task.payload;
@@ -32,11 +33,14 @@ export default function MatchPairsView({
   );
   const isSolved = state === 'solved';
 
-  const lane = isRoomy ? 96 : 36;
   const rowHeight = isShort ? 54 : 68;
   const middleOf = (row: number) => row * (rowHeight + ROW_GAP) + rowHeight / 2;
   const [leftNeed, rightNeed] = [left, right].map(column =>
     Math.max(...column.map(piece => tileWidth(piece, wordSize))),
+  );
+  const lane = Math.max(
+    MIN_LANE,
+    Math.min(width / 4, width - leftNeed - rightNeed - 16),
   );
   const leftWidth = Math.round(
     ((width - lane) * leftNeed) / (leftNeed + rightNeed),

@@ -90,7 +90,7 @@ export default function SortView({
           {waiting.map(renderWord)}
         </View>
       )}
-      <View style={styles.baskets}>
+      <View style={[styles.baskets, !isSolved && styles.deep]}>
         {baskets.map(basket => {
           const sorted = words.filter(piece => answer[piece.text] === basket);
           return (
@@ -137,7 +137,7 @@ export default function SortView({
 }
 
 const styles = StyleSheet.create({
-  board: { flexGrow: 1, maxHeight: 460, gap: 10 },
+  board: { flexGrow: 1, gap: 10 },
   spaced: { gap: 20, marginTop: 8 },
   tray: {
     flexDirection: 'row',
@@ -145,7 +145,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: GAP,
   },
-  baskets: { flexGrow: 1, flexDirection: 'row', gap: GAP },
+  baskets: { flexDirection: 'row', gap: GAP },
+  deep: { flexGrow: 1, maxHeight: 300 },
   basket: {
     flex: 1,
     minHeight: 100,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Appear, Card, Label, Tappable } from '../components';
+import { Appear, Card, Icon, Label, Tappable } from '../components';
 import { splitAt } from '../content/blocks';
 import { toggled } from '../rules/answers';
 import { colors, fontSizes } from '../theme';
@@ -87,7 +87,9 @@ export default function SwingSyllablesView({
               style={[styles.gap, { left: (border - 0.5) * cell, width: cell }]}
             >
               {!isCut && state !== 'solved' && (
-                <View style={[styles.dot, { marginTop: height - 14 }]} />
+                <View style={{ marginTop: height - 20 }}>
+                  <Icon name="menu-up" color={colors.progress} />
+                </View>
               )}
             </Tappable>
           );
@@ -100,7 +102,7 @@ export default function SwingSyllablesView({
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    marginHorizontal: -6,
+
     paddingHorizontal: 0,
     paddingTop: 20,
     paddingBottom: 8,
@@ -110,11 +112,4 @@ const styles = StyleSheet.create({
   part: { position: 'absolute', top: 0 },
   box: { marginHorizontal: 1, borderRadius: 8, borderWidth: 2 },
   gap: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center' },
-  dot: {
-    width: 8,
-    height: 8,
-    borderRadius: 4,
-    borderWidth: 2,
-    borderColor: colors.progress,
-  },
 });

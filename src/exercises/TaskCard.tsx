@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Label, Picture, RoundButton, useFrame } from '../components';
-import type { Task } from '../content/types';
+import { GAP, type Task } from '../content/types';
 import { isTyped } from '../rules/mistakes';
 import {
   colors,
@@ -19,46 +19,60 @@ type Props = {
   task: Task;
   /** Such as „Aufgabe 3 von 8“. */
   position: string;
-  /** What stands in the line's gap. */
+  /** What stands in the line's gap, and the widest thing that can. */
   filling: string;
+  widestFilling: string;
   state: BoardState;
   /** A tip or the outcome needs room: on a short screen, that of the instruction. */
   crowded: boolean;
   onListen: (text: string) => void;
 };
 
-const GAP = 10;
+const SPACING = 10;
 const PADDING = 12;
+/** A clue of up to this many letters is a task word, not a sentence. */
+const WORD_LENGTH = 14;
 
-export default memo(function TaskCard({
+function TaskCard({
   task,
   position,
   filling,
+  widestFilling,
   state,
   crowded,
   onListen,
 }: Props) {
   const { t } = useTranslation();
   const { width, wordSize, isShort, isRoomy } = useFrame();
-  const { prompt, clue, picture, speech } = task;
-  const line = lineOf(task, state);
+  const { prompt, clue, picture, speech, payload } = task;
+  const line = 'line' in payload ? payload.line : null;
   const hasText = Boolean(line || clue);
   const showsPrompt = !(isShort && crowded);
-  const isPictureLarge = !isShort && !crowded && !line;
-  const pictureSize = (isPictureLarge ? 2 : 1) * (isRoomy ? 80 : 56);
+  const showsPosition =
+    showsPrompt && !(isShort && (isTyped(task) || task.type === 'sort'));
+
+  const isPictureAbove =
+    !isShort && !crowded && hasText && task.type === 'buildWord';
+  const isPictureLarge = isPictureAbove || (!hasText && showsPrompt);
+  const pictureSize =
+    (isPictureLarge ? (isShort ? 1.6 : 2.2) : 1) * (isRoomy ? 72 : 52);
+  const drawing = picture && <Picture name={picture} size={pictureSize} />;
+
   const textRoom =
     width -
     2 * PADDING -
-    (speech ? layout.target + GAP : 0) -
-    (picture ? pictureSize + GAP : 0);
-  const drawing = picture && <Picture name={picture} size={pictureSize} />;
+    (speech ? layout.target + SPACING : 0) -
+    (picture && !isPictureAbove ? pictureSize + SPACING : 0);
+  const sizeFor = (text: string, size: number) =>
+    fittingSize(longestWord(text), textRoom - 4, size);
+  const readingSize = isRoomy ? 26 : 20;
 
   if (!showsPrompt && !hasText && !picture && !speech) {
     return null;
   }
   return (
     <Card style={[styles.card, !isShort && styles.spaced]}>
-      {!isShort && (
+      {showsPosition && (
         <View style={styles.chip}>
           <Label bold size={fontSizes.adult} color={colors.quiet}>
             {position}
@@ -73,19 +87,12 @@ export default memo(function TaskCard({
             label={t('exercise.readPrompt')}
             onPress={() => onListen(prompt)}
           />
-          <Label
-            role="heading"
-            bold
-            size={isRoomy ? 26 : 20}
-            style={styles.text}
-          >
+          <Label role="heading" bold size={readingSize} style={styles.text}>
             {prompt}
           </Label>
         </View>
       )}
-      {isPictureLarge && hasText && drawing && (
-        <View style={styles.row}>{drawing}</View>
-      )}
+      {isPictureAbove && drawing && <View style={styles.row}>{drawing}</View>}
       {(hasText || picture || speech) && (
         <View style={styles.row}>
           {speech && (
@@ -97,11 +104,17 @@ export default memo(function TaskCard({
             />
           )}
           {hasText && (
-            <View style={styles.text}>
+            <View style={speech || picture ? styles.text : styles.loneText}>
               {clue && (
                 <Label
-                  size={isRoomy ? 24 : line ? fontSizes.body : 20}
-                  color={line ? colors.quiet : colors.ink}
+                  size={sizeFor(
+                    clue,
+                    line
+                      ? readingSize - 2
+                      : clue.length > WORD_LENGTH
+                      ? readingSize + 2
+                      : wordSize,
+                  )}
                 >
                   {clue}
                 </Label>
@@ -111,28 +124,25 @@ export default memo(function TaskCard({
                   line={line}
                   filling={filling}
                   state={state}
-                  size={fittingSize(
-                    `${longestWord(`${line} ${task.summary}`)}_.`,
-                    textRoom,
+                  size={sizeFor(
+                    line.replace(
+                      GAP,
+                      longestWord(`${widestFilling} ${GAP}${GAP}`),
+                    ),
                     isShort && isTyped(task) ? fontSizes.lead : wordSize,
                   )}
                 />
               )}
             </View>
           )}
-          {!(isPictureLarge && hasText) && drawing}
+          {!isPictureAbove && drawing}
         </View>
       )}
     </Card>
   );
-});
-
-function lineOf({ type, payload }: Task, state: BoardState): string | null {
-  if (type === 'relatedWord' && state === 'solved') {
-    return payload.word;
-  }
-  return 'line' in payload ? payload.line : null;
 }
+
+export default memo(TaskCard);
 
 const styles = StyleSheet.create({
   card: { gap: 6, padding: PADDING },
@@ -148,7 +158,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: GAP,
+    gap: SPACING,
   },
   text: { flex: 1 },
+  loneText: { flexShrink: 1 },
 });

@@ -1,54 +1,122 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { OutcomeCard, Solution, TipCard } from '../components';
+import {
+  Button,
+  HelpButton,
+  OutcomeCard,
+  ProgressBar,
+  RoundButton,
+  Screen,
+  Solution,
+  SoundHint,
+  TipCard,
+} from '../components';
 import type { Piece, Task } from '../content/types';
-import { rulesOf, type Answer } from '../rules/answers';
-import { isTyped } from '../rules/mistakes';
-import { isOver, type Turn } from '../rules/run';
+import type { Answer } from '../rules/answers';
+import { canCheck, isOver, type Turn } from '../rules/run';
 import { layout } from '../theme';
 import Board from './Board';
+import gapFillings from './parts/gapFillings';
 import TaskCard from './TaskCard';
 
 type Props = {
   turn: Turn;
-  position: string;
+  index: number;
+  total: number;
   /** Shows a dictation's word in its gap, for want of its clip. */
   peeking?: boolean;
-  notice?: ReactNode;
+  /** Why a dictation cannot be heard. */
+  silence?: 'muted' | 'soundOff' | null;
+  resting?: boolean;
+  banner?: ReactNode;
   onChange: (change: (answer: Answer) => Answer) => void;
   onListen: (text: string) => void;
   onTake: (piece: Piece) => void;
+  onCheck: () => void;
+  onNext: () => void;
+  onHelp: () => void;
+  onLeave: () => void;
 };
 
 /** One task with its tip or its outcome. The board never scrolls; with large text, the rest does. */
 export default function TaskView({
   turn,
-  position,
+  index,
+  total,
   peeking,
-  notice,
+  silence,
+  resting,
+  banner,
   onChange,
   onListen,
   onTake,
+  onCheck,
+  onNext,
+  onHelp,
+  onLeave,
 }: Props) {
+  const { t } = useTranslation();
   const { task, answer, phase, firstMistake, isChecked } = turn;
   const state = isOver(phase) ? 'solved' : isChecked ? 'wrong' : 'open';
+  const position = t('exercise.position', { number: index + 1, total });
   return (
-    <>
-      <ScrollView style={styles.scroller} contentContainerStyle={styles.cards}>
+    <Screen
+      fixed
+      header={
+        <>
+          <RoundButton
+            icon="close"
+            label={t('exercise.leave')}
+            onPress={onLeave}
+          />
+          <ProgressBar
+            share={(index + Number(isOver(phase))) / total}
+            label={position}
+          />
+          <HelpButton onPress={onHelp} />
+        </>
+      }
+      footer={
+        isOver(phase) ? (
+          <Button
+            label={t('next')}
+            look={phase === 'right' ? 'right' : 'main'}
+            resting={resting}
+            onPress={onNext}
+          />
+        ) : (
+          <Button
+            label={t('exercise.check')}
+            disabled={!canCheck(turn)}
+            resting={resting}
+            onPress={onCheck}
+          />
+        )
+      }
+    >
+      {banner}
+      <ScrollView
+        key={`cards ${task.id}`}
+        style={styles.scroller}
+        contentContainerStyle={styles.cards}
+      >
         {phase === 'second' && firstMistake && (
           <TipCard tip={firstMistake.tip} onListen={onListen} />
         )}
         <TaskCard
           task={task}
           position={position}
-          filling={fillingOf(turn, peeking)}
           state={state}
-          crowded={phase !== 'first'}
+          crowded={
+            phase === 'second' || (isOver(phase) && Boolean(task.example))
+          }
           onListen={onListen}
+          {...gapFillings(turn, peeking)}
         />
-        {notice}
+        {silence && !isOver(phase) && <SoundHint cause={silence} />}
       </ScrollView>
-      <View testID="board" style={styles.board}>
+      <View key={task.id} testID="board" style={styles.board}>
         <Board
           task={task}
           answer={answer}
@@ -69,36 +137,27 @@ export default function TaskView({
           </OutcomeCard>
         </ScrollView>
       )}
-    </>
+    </Screen>
   );
-}
-
-function fillingOf({ task, answer, phase }: Turn, peeking = false): string {
-  if (task.type === 'listenWrite') {
-    return peeking || isOver(phase) ? task.solution : '';
-  }
-  if (task.type === 'buildWord') {
-    return isOver(phase)
-      ? rulesOf(task).describe(task, rulesOf(task).solved(task))
-      : '';
-  }
-  const fillsGap = task.type === 'chooseSpelling' || task.type === 'fillGap';
-  return fillsGap && (isOver(phase) || !isTyped(task))
-    ? String(answer).trim()
-    : '';
 }
 
 function boardSaysItAll({ type, example }: Task): boolean {
   return (
     !example &&
-    ['markKings', 'swingSyllables', 'sort', 'matchPairs'].includes(type)
+    [
+      'markKings',
+      'swingSyllables',
+      'sort',
+      'capitalise',
+      'matchPairs',
+    ].includes(type)
   );
 }
 
 const styles = StyleSheet.create({
   // Reaches into the gutters, so that the cards' shadows are not cut off.
   scroller: { flexGrow: 0, flexShrink: 1, marginHorizontal: -layout.gutter },
-  cards: { gap: 8, paddingHorizontal: layout.gutter, paddingBottom: 6 },
+  cards: { gap: 8, paddingHorizontal: layout.gutter, paddingBottom: 8 },
   outcome: { paddingHorizontal: layout.gutter, overflow: 'hidden' },
   board: { flexGrow: 1, zIndex: 1, marginTop: -4 },
 });

@@ -41,7 +41,7 @@ export default {
     check: 'Prüfen',
     almost: 'Fast!',
     right: 'Richtig!',
-    shown: 'So ist es richtig:',
+    shown: 'So ist es richtig.',
     muted: 'Schalte den Ton ein.',
     soundOff: 'Schalte den Ton ein oder tippe auf das Ohr.',
     leave: 'Übung beenden',

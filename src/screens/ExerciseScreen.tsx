@@ -9,19 +9,11 @@ import {
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import {
-  Button,
-  HelpButton,
-  ProgressBar,
-  RetryBanner,
-  RoundButton,
-  Screen,
-  SoundHint,
-} from '../components';
+import { RetryBanner } from '../components';
 import { useDevice } from '../device/DeviceContext';
 import { TaskView } from '../exercises';
 import { isTyped } from '../rules/mistakes';
-import { canCheck, isOver, scoreOf } from '../rules/run';
+import { scoreOf } from '../rules/run';
 import { typed } from '../rules/typing';
 import StopDialog from './parts/StopDialog';
 import TaskHelp from './parts/TaskHelp';
@@ -40,11 +32,11 @@ export default function ExerciseScreen({
   const voice = useVoice();
   const run = useSetRun(params);
   const { tasks, index, turn, finished, saver, changeAnswer } = run;
-  const { silence, ...sound } = useTaskSound(turn.task, tasks[index - 1]);
+  const sound = useTaskSound(turn.task, tasks[index - 1]);
   const [isHelpOpen, setHelpOpen] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction>();
   const isResting = useRest(`${index} ${turn.phase}`) && turn.isChecked;
-  const isTaskOver = isOver(turn.phase);
+
   const isSetOver = finished.length === tasks.length;
   const takesKeys =
     useIsFocused() && isTyped(turn.task) && !isHelpOpen && !leaving;
@@ -84,51 +76,28 @@ export default function ExerciseScreen({
     );
   }
 
-  const position = t('exercise.position', {
-    number: index + 1,
-    total: tasks.length,
-  });
+  function openHelp() {
+    run.noteHelp();
+    setHelpOpen(true);
+  }
+
   return (
-    <Screen
-      fixed
-      header={
-        <>
-          <RoundButton
-            icon="close"
-            label={t('exercise.leave')}
-            onPress={navigation.goBack}
-          />
-          <ProgressBar
-            share={(index + Number(isTaskOver)) / tasks.length}
-            label={position}
-          />
-          <HelpButton
-            onPress={() => {
-              run.noteHelp();
-              setHelpOpen(true);
-            }}
-          />
-        </>
-      }
-      footer={
-        <Button
-          label={t(isTaskOver ? 'next' : 'exercise.check')}
-          look={turn.phase === 'right' ? 'right' : 'main'}
-          disabled={!isTaskOver && !canCheck(turn)}
-          resting={isResting || isSetOver}
-          onPress={isTaskOver ? run.goOn : check}
-        />
-      }
-    >
-      {saver.failed && (
-        <RetryBanner failed="write" onRetry={() => saver.save()} />
-      )}
+    <>
       <TaskView
-        key={index}
         turn={turn}
-        position={position}
-        notice={silence && !isTaskOver && <SoundHint cause={silence} />}
+        index={index}
+        total={tasks.length}
+        resting={isResting || isSetOver}
+        banner={
+          saver.failed && (
+            <RetryBanner failed="write" onRetry={() => saver.save()} />
+          )
+        }
         onChange={changeAnswer}
+        onCheck={check}
+        onNext={run.goOn}
+        onHelp={openHelp}
+        onLeave={navigation.goBack}
         {...sound}
       />
       {isHelpOpen && (
@@ -140,6 +109,6 @@ export default function ExerciseScreen({
           onStop={() => navigation.dispatch(leaving)}
         />
       )}
-    </Screen>
+    </>
   );
 }

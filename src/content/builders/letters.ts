@@ -55,7 +55,10 @@ export const swing =
       type: 'swingSyllables',
       payload: { word: { text }, into: 'syllables' },
       solution,
-      ...commonFields(lesson, extras, about(word)),
+      ...commonFields(lesson, extras, {
+        ...about(word),
+        summary: word.syllables.join('‿'),
+      }),
     };
   };
 
