@@ -36,13 +36,20 @@ const anySign = new RegExp(
   'g',
 );
 
-/** Markup for one word in IPA. The engine would skip a word with a wrong sign. */
-export function phonemeTag(ipa: string): string {
-  const sampa = ipa.replace(/(?<=[^.])[ˈˌ]/g, '.$&').replace(anySign, sign => {
-    if (!(sign in signs)) {
-      throw new Error(`The voice has no sound "${sign}", used in "${ipa}".`);
-    }
-    return signs[sign];
-  });
-  return `<phoneme ph="${sampa}"/>`;
+function toSampa(word: string): string {
+  return word
+    .replace(/(?<=^|[ˈˌ])(?=[aeiouyøœɛɪɔʊʏ])/g, 'ʔ')
+    .replace(/(?<=.)[ˈˌ]/g, '.$&')
+    .replace(anySign, sign => {
+      // The engine would skip the whole word without a complaint.
+      if (!(sign in signs)) {
+        throw new Error(`The voice has no sound "${sign}", used in "${word}".`);
+      }
+      return signs[sign];
+    });
+}
+
+/** Markup for words in IPA. A first or stressed vowel gets its glottal stop. */
+export function sayIpa(ipa: string): string {
+  return ipa.replace(/\S+/g, word => `<phoneme ph="${toSampa(word)}"/>`);
 }
