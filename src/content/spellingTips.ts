@@ -61,11 +61,11 @@ export const spellingTips = {
 
   prefixLikeVogel: reason(
     'prefix',
-    'Diese Vorsilbe schreibst du vorn wie ‚Vogel‘.',
+    'Diese Vorsilbe schreibst du vorn wie „Vogel“.',
   ),
   prefixLikeVerlaufen: reason(
     'prefix',
-    'Du hörst ein a, aber es ist derselbe Baustein wie in ‚verlaufen‘.',
+    'Du hörst ein a, aber es ist derselbe Baustein wie in „verlaufen“.',
   ),
   prefixWithB: reason(
     'prefix',
@@ -82,7 +82,7 @@ export const spellingTips = {
 
   endingAfterDu: reason(
     'ending',
-    'Denke an ‚du lachst‘ und ‚du spielst‘: Welche Endung hörst du?',
+    'Denke an „du lachst“ und „du spielst“: Welche Endung hörst du?',
   ),
   endingAfterHiss: reason(
     'ending',
@@ -90,7 +90,7 @@ export const spellingTips = {
   ),
   endingLikeHuepft: reason(
     'ending',
-    'Die Endung schreibst du genauso wie in ‚er hüpft‘.',
+    'Die Endung schreibst du genauso wie in „er hüpft“.',
   ),
   endingNeverChanges: reason(
     'ending',
@@ -210,7 +210,7 @@ export const spellingTips = {
   kingsToCount: reason('king', 'Schwinge das Wort: Wie viele Könige hörst du?'),
   kingSoundsLikeA: reason(
     'king',
-    'Du hörst ein a, aber du schreibst es wie am Ende von ‚super‘.',
+    'Du hörst ein a, aber du schreibst es wie am Ende von „super“.',
   ),
   kingInEverySyllable: reason('king', 'Prüfe in jeder Silbe den Selbstlaut.'),
 

@@ -19,7 +19,7 @@ export default {
     help: 'Lassen Sie erst den Stamm schreiben und dann das Wortende anhängen. Sprechen Sie Reihen: ich male, du malst, wir malen.',
   },
   extend: {
-    title: 'b/p, d/t oder g/k verwechselt',
+    title: 'b/p, d/t, g/k oder g/ch verwechselt',
     help: 'Am Ende eines Bausteins hört man den Unterschied nicht. Verlängern Sie ihn gemeinsam: Handschuh, Hand, Hän-de.',
   },
   derive: {
@@ -40,7 +40,7 @@ export default {
   },
   article: {
     title: 'Artikel falsch',
-    help: 'Decken Sie das erste Nomen ab. Das letzte bestimmt den Artikel: die Tür, also die Haustür.',
+    help: 'Decken Sie das erste Nomen ab. Das letzte bestimmt den Artikel: die Tür, also die Haustür. Wörter mit -chen und -lein haben immer „das“.',
   },
   boundary: {
     title: 'Bausteine nicht erkannt',
@@ -55,7 +55,7 @@ export default {
     help: 'Lassen Sie den Satz mit dem gewählten Wort laut lesen und erklären oder vorspielen, was es bedeutet.',
   },
   suffix: {
-    title: 'Nachsilbe falsch',
+    title: 'Fehler bei Nachsilben',
     help: 'Sammeln Sie Wörter mit derselben Nachsilbe. Bei -ig und -lich hilft Verlängern: mutige, freundliche.',
   },
   other: {

@@ -98,10 +98,11 @@ describe.each(topics)('topic $id', topic => {
 
   test('a dictation is word, sentence, word, and its gap is not at the start', () => {
     expect(
-      breaking(({ payload: { line }, solution, speech }) => {
+      breaking(({ payload: { line }, solution, speech, clue }) => {
         const sentence = line.replace(GAP, solution);
+        const sentences = clue ? [sentence, clue] : [sentence];
         return (
-          speech !== [solution, sentence, solution].join(PAUSE) ||
+          speech !== [solution, ...sentences, solution].join(PAUSE) ||
           !/^[A-ZÄÖÜ]\S* .*[.?!]$/.test(line) ||
           line
             .split(/[ .,?!]/)
@@ -234,6 +235,12 @@ describe.each(topics)('topic $id', topic => {
     test('every clue and sentence can be heard', () => {
       expect(
         breaking(task => (task.clue || task.payload.line) && !task.speech),
+      ).toEqual([]);
+    });
+
+    test('the speech of a task includes its clue', () => {
+      expect(
+        breaking(({ clue, speech }) => clue && !speech.includes(clue)),
       ).toEqual([]);
     });
   }

@@ -72,7 +72,7 @@ const typicalMistakes = {
     ['bezahlen', 'zahlst', typed, 'boundary', 'In die Lücke gehört nur der Stamm. Der Rest steht schon da.'],
   ],
   endings: [
-    ['malst', 'mal+t', laid, 'ending', 'Denke an ‚du lachst‘ und ‚du spielst‘: Welche Endung hörst du?'],
+    ['malst', 'mal+t', laid, 'ending', 'Denke an „du lachst“ und „du spielst“: Welche Endung hörst du?'],
     ['badet', 't', chosen, 'king', 'Schwinge das Wort: Wie viele Könige hörst du?'],
     ['badet', 'est', chosen, 'ending', 'Der König in der Endung stimmt. Prüfe jetzt: Wer tut etwas?'],
     ['heißt', 'st', chosen, 'ending', 'Der Stamm zischt schon, darum ist die Endung hier kürzer.'],

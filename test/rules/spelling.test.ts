@@ -29,7 +29,7 @@ const typical = table(`
   Wald+weg     Waltweg    extend: Nimm das erste Wort allein und schwinge es weiter.
   Fahr>er      Farer      other: Im Stamm steckt ein stummer Buchstabe. Denke an die Wortfamilie.
   Fahr+rad     Farrad     other: Im Stamm steckt ein stummer Buchstabe. Denke an die Wortfamilie.
-  mal|st       malt       ending: Denke an ‚du lachst‘ und ‚du spielst‘: Welche Endung hörst du?
+  mal|st       malt       ending: Denke an „du lachst“ und „du spielst“: Welche Endung hörst du?
   mal|en       maln       king: Schwinge das Wort, denn auch die zweite Silbe braucht einen König.
   komm|t       komt       double: Schwinge die Wir-Form, dann hörst du den ganzen Stamm.
   schreib|t    schreipt   extend: Bilde die Wir-Form, dann hörst du b oder p.
@@ -37,9 +37,9 @@ const typical = table(`
   heiß|t       heißst     ending: Der Stamm zischt schon, darum ist die Endung hier kürzer.
   fähr|t       fehrt      derive: Denke an die Grundform und die Wortfamilie: Findest du ein a?
   Eltern       Ältern     derive: Findest du kein verwandtes Wort mit a, schreibst du meistens e.
-  ver<kauf|en  ferkaufen  prefix: Diese Vorsilbe schreibst du vorn wie ‚Vogel‘.
-  vor<les|en   forlesen   prefix: Diese Vorsilbe schreibst du vorn wie ‚Vogel‘.
-  ver<kauf|en  vakaufen   prefix: Du hörst ein a, aber es ist derselbe Baustein wie in ‚verlaufen‘.
+  ver<kauf|en  ferkaufen  prefix: Diese Vorsilbe schreibst du vorn wie „Vogel“.
+  vor<les|en   forlesen   prefix: Diese Vorsilbe schreibst du vorn wie „Vogel“.
+  ver<kauf|en  vakaufen   prefix: Du hörst ein a, aber es ist derselbe Baustein wie in „verlaufen“.
   ver<reis|en  vereisen   joint: Schreibe erst die ganze Vorsilbe und dann das ganze Verb.
   ab<bau|en    abauen     joint: Schreibe erst die ganze Vorsilbe und dann das ganze Verb.
   ab<hol|en    apholen    prefix: Du hörst ein p, aber diesen Baustein merken wir uns mit b.

@@ -3,7 +3,7 @@ import { createStore } from '../../src/store/createStore';
 import { MemoryStorage } from '../standIns/MemoryStorage';
 import { aProfile, playsOf, someAttempts } from '../standIns/records';
 import { expectShown, expectText, passGate, startAsAdult } from './adult';
-import { press, renderApp, wait } from './renderApp';
+import { press, renderApp } from './renderApp';
 
 const toggle = name => screen.getByRole('switch', { name });
 

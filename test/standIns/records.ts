@@ -1,5 +1,4 @@
-import { topicsOf } from '../../src/content/topics';
-import type { StrategyId } from '../../src/content/types';
+import { topicsOf, type StrategyId } from '../../src/content/topics';
 import type {
   Attempt,
   Play,

@@ -19,7 +19,7 @@ export const dictation =
         summary: word,
         picture: entry.picture,
       }),
-      speech: [word, whole, word].join(PAUSE),
+      speech: [word, whole, extras.clue, word].filter(Boolean).join(PAUSE),
     };
   };
 

@@ -1,13 +1,20 @@
 import type { Word } from '../types';
 import adjectives from './adjectives';
-import moreA from './moreA';
-import moreB from './moreB';
-import moreC from './moreC';
+import compoundNouns from './compoundNouns';
+import derivedNouns from './derivedNouns';
 import nouns from './nouns';
+import prefixedVerbs from './prefixedVerbs';
 import verbs from './verbs';
 
 export function allWords(): Word[] {
-  return [moreC(), moreB(), nouns(), verbs(), adjectives(), moreA()].flat(2);
+  return [
+    nouns(),
+    compoundNouns(),
+    derivedNouns(),
+    verbs(),
+    prefixedVerbs(),
+    adjectives(),
+  ].flat(2);
 }
 
 let wordsByText: Map<string, Word> | undefined;
