@@ -30,6 +30,8 @@ export default function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // The default, portrait only, would rotate an iPad held in landscape.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -27,7 +27,13 @@ function LetterKeyboard({ onKey }: Props) {
       };
       return (
         <Tappable key={small} onPress={type} style={styles.key}>
-          <Label bold size={isRoomy ? 28 : 22} allowFontScaling={false}>
+          <Label
+            bold
+            centered
+            size={isRoomy ? 28 : 22}
+            allowFontScaling={false}
+            style={styles.letter}
+          >
             {letter}
           </Label>
         </Tappable>
@@ -78,6 +84,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
+  // Native text clips to its bounds, and the hook of j overhangs its advance width.
+  letter: { alignSelf: 'stretch' },
   shift: { flex: 1.6, backgroundColor: colors.softFill },
   shifted: { backgroundColor: colors.title },
   delete: { flex: 1.6, backgroundColor: blockColors.ending.fill },

@@ -6,11 +6,14 @@ import Appear from './Appear';
 import Card from './Card';
 import Label from './Label';
 import Medal from './Medal';
+import useAnnouncement from './useAnnouncement';
 
 type Props = { trophy: Trophy };
 
 export default function NewTrophy({ trophy }: Props) {
   const { t } = useTranslation();
+  const heading = t('result.newTrophy');
+  useAnnouncement(`${heading} ${trophy.title}`);
   return (
     <Appear motion="pop" delay={900}>
       <Card role="status" style={styles.card}>
@@ -18,7 +21,7 @@ export default function NewTrophy({ trophy }: Props) {
           <Medal picture="trophy" size={68} />
         </Appear>
         <View style={styles.text}>
-          <Label color={colors.card}>{t('result.newTrophy')}</Label>
+          <Label color={colors.card}>{heading}</Label>
           <Label bold size={fontSizes.lead} color={colors.card}>
             {trophy.title}
           </Label>

@@ -37,7 +37,9 @@ export default function SetCard({ setNo, title, stars, onPress }: Props) {
             <Label bold>{state}</Label>
           </View>
         ) : (
-          <Stars count={stars} />
+          <View aria-hidden>
+            <Stars count={stars} />
+          </View>
         )}
       </Card>
     </Tappable>

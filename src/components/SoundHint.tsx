@@ -3,16 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../theme';
 import Icon from './Icon';
 import Label from './Label';
+import useAnnouncement from './useAnnouncement';
 
 type Props = { cause: 'muted' | 'soundOff' };
 
 export default function SoundHint({ cause }: Props) {
   const { t } = useTranslation();
+  const message = t(`exercise.${cause}`);
+  useAnnouncement(message);
   return (
     <View role="status" style={styles.hint}>
       <Icon name="volume-off" color={colors.help} />
       <Label color={colors.help} style={styles.text}>
-        {t(`exercise.${cause}`)}
+        {message}
       </Label>
     </View>
   );

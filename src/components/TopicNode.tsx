@@ -75,7 +75,10 @@ export default function TopicNode({
         >
           {title}
         </Label>
-        <Stars count={stars} />
+        {/* The button's name has the stars; TalkBack would stop on them again. */}
+        <View aria-hidden>
+          <Stars count={stars} />
+        </View>
       </View>
     </Tappable>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { ExampleStep } from '../content/types';
 import { colors, radii } from '../theme';
 import BlockWords from './BlockWords';
@@ -25,6 +25,8 @@ export default function WorkedExample({ steps, onListen, onStep }: Props) {
   const { text, words } = steps[index];
   const goTo = (next: number) => {
     setIndex(next);
+    // aria-live has no effect on iOS, nor on a view that Android flattens.
+    AccessibilityInfo.announceForAccessibility(steps[next].text);
     onStep?.(steps[next].text);
   };
   return (
