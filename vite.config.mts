@@ -36,6 +36,8 @@ const worklets: Plugin = {
 export default defineConfig(({ mode }) => ({
   root: 'dev',
   publicDir: '../assets',
+  // One cache for each mode, so that `npm test` can run beside `npm run dev`.
+  cacheDir: `../node_modules/.vite/${mode}`,
   appType: 'mpa',
   plugins: [react(), worklets],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },

@@ -24,7 +24,10 @@ function Preview() {
   useEffect(() => {
     window.showTurn = (turn, helpStep) =>
       new Promise(onDrawn => setShown({ turn, helpStep, onDrawn }));
-    shown?.onDrawn();
+    if (shown) {
+      // A Modal mounts its portal one render after its parent.
+      requestAnimationFrame(() => shown.onDrawn());
+    }
   }, [shown]);
 
   if (!shown) {

@@ -54,6 +54,7 @@ export default function Dialog({
             </Label>
           </View>
           <ScrollView
+            tabIndex={0}
             style={styles.shrinking}
             contentContainerStyle={styles.body}
           >

@@ -29,6 +29,7 @@ export { default as Tappable } from './Tappable';
 export { default as TipCard } from './TipCard';
 export { default as TopicNode } from './TopicNode';
 export { default as VideoTile } from './VideoTile';
+export { default as VideoUnavailable } from './VideoUnavailable';
 export { default as useAnnouncement } from './useAnnouncement';
 export { default as useFrame } from './useFrame';
 export { default as TabBar } from './TabBar';

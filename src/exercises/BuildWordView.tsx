@@ -131,6 +131,7 @@ export default function BuildWordView({
         {answer.map((tile, slot) => (
           <View
             key={slot}
+            collapsable={false}
             ref={board.target(String(slot))}
             testID={`slot-${slot}`}
             style={tile === lifted && styles.onTop}
@@ -158,6 +159,7 @@ export default function BuildWordView({
             ) : (
               <View
                 key={tile}
+                collapsable={false}
                 style={[
                   styles.place,
                   { width: widthOf(piece, tileSize, true), height },

@@ -53,7 +53,7 @@ export default function MarkKingsView({
                 isCrowned && crownedLook,
               ]}
             >
-              <Label bold size={size}>
+              <Label bold centered size={size}>
                 {letter}
               </Label>
             </Tappable>
@@ -96,7 +96,6 @@ const styles = StyleSheet.create({
   letter: {
     minHeight: 64,
     marginHorizontal: 1,
-    alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 10,
     backgroundColor: colors.card,

@@ -78,6 +78,7 @@ export default function MatchPairsView({
 
   const renderColumn = (pieces: Piece[], room: number) => (
     <View
+      collapsable={false}
       style={[
         styles.column,
         pieces.some(piece => piece.text === held) && styles.onTop,
@@ -102,13 +103,17 @@ export default function MatchPairsView({
               join(text, board.targetAt(finger, oppositeOf(text)))
             }
           >
-            <WordTile
-              piece={isSolved ? { ...piece, text: piece.whole ?? text } : piece}
-              size={wordSize}
-              room={room}
-              marked={isHeld ? HELD : Boolean(partner) && markColors[state]}
-              style={{ width: room, height: rowHeight }}
-            />
+            <View ref={board.target(text)}>
+              <WordTile
+                piece={
+                  isSolved ? { ...piece, text: piece.whole ?? text } : piece
+                }
+                size={wordSize}
+                room={room}
+                marked={isHeld ? HELD : Boolean(partner) && markColors[state]}
+                style={{ width: room, height: rowHeight }}
+              />
+            </View>
           </Draggable>
         );
       })}

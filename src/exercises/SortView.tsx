@@ -86,7 +86,10 @@ export default function SortView({
   return (
     <View style={[styles.board, !isShort && styles.spaced]}>
       {waiting.length > 0 && (
-        <View style={[styles.tray, !heldIn && styles.onTop]}>
+        <View
+          collapsable={false}
+          style={[styles.tray, !heldIn && styles.onTop]}
+        >
           {waiting.map(renderWord)}
         </View>
       )}
@@ -119,7 +122,7 @@ export default function SortView({
                   color={colors.card}
                   size={fittingSize(
                     longestWord(basket),
-                    basketRoom - 4,
+                    basketRoom - 12,
                     wordSize - 8,
                   )}
                   allowFontScaling={false}
@@ -170,6 +173,7 @@ const styles = StyleSheet.create({
   },
   name: {
     paddingVertical: 3,
+    paddingHorizontal: 4,
     borderRadius: radii.tile - 4,
     backgroundColor: colors.button,
     pointerEvents: 'none',

@@ -102,7 +102,6 @@ export default function SwingSyllablesView({
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-
     paddingHorizontal: 0,
     paddingTop: 20,
     paddingBottom: 8,

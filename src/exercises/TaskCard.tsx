@@ -11,6 +11,7 @@ import {
   layout,
   longestWord,
   radii,
+  textWidth,
 } from '../theme';
 import GapLine from './parts/GapLine';
 import type { BoardState } from './parts/types';
@@ -32,6 +33,8 @@ const SPACING = 10;
 const PADDING = 12;
 /** A clue of up to this many letters is a task word, not a sentence. */
 const WORD_LENGTH = 14;
+/** A `line` wider than this many rows uses a smaller font size. */
+const MAX_FULL_SIZE_ROWS = 1.8;
 
 function TaskCard({
   task,
@@ -66,6 +69,10 @@ function TaskCard({
   const sizeFor = (text: string, size: number) =>
     fittingSize(longestWord(text), textRoom - 4, size);
   const readingSize = isRoomy ? 26 : 20;
+  const isLineCompact =
+    (isShort && isTyped(task)) ||
+    textWidth(line?.replace(GAP, widestFilling) ?? '', wordSize) >
+      MAX_FULL_SIZE_ROWS * textRoom;
 
   if (!showsPrompt && !hasText && !picture && !speech) {
     return null;
@@ -103,6 +110,11 @@ function TaskCard({
               onPress={() => onListen(speech)}
             />
           )}
+          {speech && !hasText && !picture && (
+            <Label aria-hidden size={readingSize} color={colors.quiet}>
+              {t('exercise.listen')}
+            </Label>
+          )}
           {hasText && (
             <View style={speech || picture ? styles.text : styles.loneText}>
               {clue && (
@@ -129,7 +141,7 @@ function TaskCard({
                       GAP,
                       longestWord(`${widestFilling} ${GAP}${GAP}`),
                     ),
-                    isShort && isTyped(task) ? fontSizes.lead : wordSize,
+                    isLineCompact ? fontSizes.lead : wordSize,
                   )}
                 />
               )}

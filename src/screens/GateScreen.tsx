@@ -63,9 +63,12 @@ export default function GateScreen() {
       )}
       {asksSum && (
         <Card>
-          <Label centered size={fontSizes.adult} color={colors.quiet}>
-            {t('adult.gate.solve')}
-          </Label>
+          {/* With the keyboard open, `error` needs the instruction's height. */}
+          {error === undefined && (
+            <Label centered size={fontSizes.adult} color={colors.quiet}>
+              {t('adult.gate.solve')}
+            </Label>
+          )}
           <Label bold centered size={36}>
             {sum.join(' + ')}
           </Label>

@@ -69,7 +69,7 @@ export default function PickerScreen() {
             key={profile.id}
             name={profile.name}
             picture={avatars[profile.avatarId - 1].picture}
-            width={Math.floor((width - GAP) / 2)}
+            minWidth={Math.floor((width - GAP) / 2)}
             onPress={() => {
               chooseChild(profile);
               navigation.navigate('Child');

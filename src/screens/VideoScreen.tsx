@@ -8,17 +8,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Video from 'react-native-video';
 import {
   Button,
-  Label,
-  Medal,
   ProgressBar,
   RetryBanner,
   RoundButton,
   Screen,
+  VideoUnavailable,
 } from '../components';
 import { topicById, type TopicId } from '../content/topics';
 import { useDevice } from '../device/DeviceContext';
 import { useMarkVideoWatchedMutation } from '../store';
-import { colors, fontSizes } from '../theme';
+import { colors } from '../theme';
 import { useChild } from './parts/ChildContext';
 import ScreenHelp from './parts/ScreenHelp';
 import usePlayback from './parts/usePlayback';
@@ -127,13 +126,7 @@ export default function VideoScreen({
           />
         </View>
       ) : (
-        <View role="alert" style={styles.missing}>
-          <Medal />
-          <Label bold centered size={fontSizes.lead}>
-            {t('video.missing')}
-          </Label>
-          <Label centered>{t('video.practiseAnyway')}</Label>
-        </View>
+        <VideoUnavailable />
       )}
     </Screen>
   );
@@ -141,7 +134,6 @@ export default function VideoScreen({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignSelf: 'center' },
-  missing: { flex: 1, justifyContent: 'center', gap: 8 },
   controls: {
     minHeight: 72,
     flexDirection: 'row',

@@ -1,27 +1,12 @@
-import AxeBuilder from '@axe-core/playwright';
-import { layoutFaults } from '../../tools/fit/layoutFaults';
 import { expect, test } from './fixtures';
+import { expectAccessibleLayout, LONG_NAME, viewports } from './layout';
 
-const LONG_NAME = 'Maximilianalexandrow';
-
-async function expectSound(page, heading) {
+async function expectAccessibleScreen(page, heading) {
   await page.getByRole('heading', { name: heading, exact: true }).waitFor();
-  await page.evaluate(() => document.fonts.ready);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-  expect
-    .soft([...serious, ...(await layoutFaults(page, true))], heading)
-    .toEqual([]);
+  await expectAccessibleLayout(page, heading);
 }
 
-for (const [width, height] of [
-  [360, 640],
-  [390, 844],
-  [820, 1180],
-  [1180, 820],
-]) {
+for (const { width, height } of viewports) {
   test(`the shelf and the adult area fit ${width}×${height} and are accessible`, async ({
     app,
     page,
@@ -30,31 +15,32 @@ for (const [width, height] of [
     await page.goto('/?demo');
     await app.press('Mia');
     await app.openTab('Pokale');
-    await expectSound(page, 'Pokale');
-    await app.press(/Kind wechseln/);
+    await expectAccessibleScreen(page, 'Pokale');
+    await app.openTab('Lernpfad');
+    await app.press('Kind wechseln');
 
     await app.press('Für Erwachsene');
     await app.press('Weiter');
-    await expectSound(page, 'Für Erwachsene');
+    await expectAccessibleScreen(page, 'Für Erwachsene');
     await app.press('Zurück');
     await app.passGate();
 
     await app.press('Hinzufügen');
     await app.press('Speichern');
-    await expectSound(page, 'Neues Profil');
+    await expectAccessibleScreen(page, 'Neues Profil');
     await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
     await app.press('Speichern');
-    await expectSound(page, 'Profile');
+    await expectAccessibleScreen(page, 'Profile');
     await app.press(`${LONG_NAME} löschen`);
-    await expectSound(page, `${LONG_NAME} löschen?`);
+    await expectAccessibleScreen(page, `${LONG_NAME} löschen?`);
     await app.press('Abbrechen');
 
     await app.openTab('Auswertung');
-    await expectSound(page, 'Häufige Fehler bei den Wortbausteinen');
+    await expectAccessibleScreen(page, 'Häufige Fehler bei den Wortbausteinen');
     await app.openTab('Einstellungen');
-    await expectSound(page, 'Einstellungen');
+    await expectAccessibleScreen(page, 'Einstellungen');
     await app.press(/^Schrift/);
-    await expectSound(page, 'Lizenztext');
+    await expectAccessibleScreen(page, 'Lizenztext');
   });
 }
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setsOf } from '../../src/content/catalogue';
 import { topicById } from '../../src/content/topics';
-import { movesToSolve } from '../../tools/play/moves';
+import { movesToSolve, movesToType } from '../../tools/play/moves';
 import { standInDevice } from '../standIns/device';
 import { MemoryStore } from '../standIns/MemoryStore';
 import { press, renderApp } from './renderApp';
@@ -39,9 +39,11 @@ export async function openSet(topicId, setNo) {
 
 export function make(moves) {
   for (const { role, name } of moves) {
-    fireEvent.press(
-      within(screen.getByTestId('board')).getAllByRole(role, { name })[0],
-    );
+    // The `name` option also matches the text of an element that has another label.
+    const control = within(screen.getByTestId('board'))
+      .getAllByRole(role, { name })
+      .find(({ props }) => (props.accessibilityLabel ?? name) === name);
+    fireEvent.press(control);
   }
 }
 
@@ -51,4 +53,17 @@ export async function solveAll(tasks) {
     await press('Prüfen');
     await press('Weiter');
   }
+}
+
+/** From the path, opens a set and solves the tasks before the one about `word`. */
+export async function openTask(topicId, setNo, word) {
+  const tasks = await openSet(topicId, setNo);
+  const taskIndex = tasks.findIndex(task => task.words[0].text === word);
+  await solveAll(tasks.slice(0, taskIndex));
+  return tasks[taskIndex];
+}
+
+export async function submitText(text) {
+  make(movesToType(text));
+  await press('Prüfen');
 }

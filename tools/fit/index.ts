@@ -8,7 +8,7 @@ if (!size) {
   process.exit(2);
 }
 
-withProductionBuild('preview', async (browser, address) => {
+withProductionBuild(['preview'], async (browser, address) => {
   const page = await browser.newPage({
     viewport: { width: Number(size[1]), height: Number(size[2]) },
   });

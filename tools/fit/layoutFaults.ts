@@ -41,7 +41,8 @@ export function layoutFaults(
       if (
         element.matches(
           'button, [role=checkbox], [role=radio], [role=switch], [role=tab]',
-        )
+        ) &&
+        !element.closest('[inert]')
       ) {
         const { height, bottom } = element.getBoundingClientRect();
         const name = element.ariaLabel ?? element.textContent;

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { topicById, type TopicId } from '../../src/content/topics';
 import type { Task } from '../../src/content/types';
 import { movesToSolve, type Move } from './moves';
+import { getFirstRound } from './sampleSets';
 
 /** Uses the app in a browser as a person would: by the names on the screen. */
 export class Player {
@@ -61,9 +62,18 @@ export class Player {
     );
   }
 
+  /** Opens a set from the path and returns the tasks of its first round. */
   async openSet(topicId: TopicId, setNo: number) {
     await this.topic(topicId).click();
     await this.press(new RegExp(`^Übung ${setNo}:`));
+    return getFirstRound(topicId, setNo);
+  }
+
+  /** Leaves the open set and returns to the path. */
+  async abortSet() {
+    await this.press('Übung beenden');
+    await this.press('Ja, aufhören');
+    await this.press('Zurück');
   }
 
   /** Solves the task on the screen, up to its green card. */

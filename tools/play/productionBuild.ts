@@ -2,17 +2,19 @@ import { chromium, type Browser } from '@playwright/test';
 import { resolve } from 'node:path';
 import { launchOptions } from './chromium';
 
-/** Builds one page of dev/ for production, and serves it to a browser for as long as `work` runs. */
+/** Builds the `pageNames` of dev/ for production, and serves them to a browser for as long as `work` runs. */
 export async function withProductionBuild(
-  page: string,
+  pageNames: string[],
   work: (browser: Browser, address: string) => Promise<void>,
 ) {
   const { build, preview } = await import('vite');
   const config = {
     logLevel: 'error',
     build: {
-      outDir: resolve('build', page),
-      rolldownOptions: { input: resolve('dev', `${page}.html`) },
+      outDir: resolve('build', pageNames.join('-')),
+      rolldownOptions: {
+        input: pageNames.map(name => resolve('dev', `${name}.html`)),
+      },
     },
   } as const;
   await build(config);

@@ -63,7 +63,7 @@ export default (): SetDraft[] => [
         complete('Da klingelt das Te[le]fon.'),
         complete('Opa schneidet das Ge[mü]se.'),
         complete('Die Zi[tro]ne ist aber sauer!'),
-        write('Unser [Auto] steht hinter dem Haus.'),
+        write('Das [Auto] ist hinter uns.'),
         write('Wasch dich mit [Seife]!'),
         write('Die [Raupe] kriecht durch das Gras.'),
         write('Das Baby schläft, also sei [leise]!'),

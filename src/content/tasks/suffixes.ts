@@ -35,7 +35,6 @@ export default (): SetDraft[] => [
         shrink({
           Kleid: 'Kleidchen',
           Kind: 'Kindlein',
-          Käfer: 'Käferchen',
           Pferd: 'Pferdchen',
         }),
         split('Tierchen'),
@@ -51,7 +50,6 @@ export default (): SetDraft[] => [
           Zwerg: 'Zwerglein',
           Zweig: 'Zweiglein',
           Licht: 'Lichtlein',
-          Lied: 'Liedchen',
         }),
         split('Sternchen', 'star'),
         split('Schweinchen', 'pig'),

@@ -52,7 +52,6 @@ export default () => [
   built('der Läu-fer', 'Läuf>er', 'man-running'),
   built('die Leh-re-rin', 'Lehr>er>in', 'woman-teacher'),
   built('das Licht-lein', 'Licht>lein'),
-  built('das Lied-chen', 'Lied>chen'),
   built('der Ma-ler', 'Mal>er', 'man-artist'),
   built('die Ma-le-rin', 'Mal>er>in', 'woman-artist'),
   built('das Mäus-chen', 'Mäus>chen'),

@@ -13,6 +13,7 @@ export default function AnswerBox({ state, style, ...rest }: Props) {
   const { line, fill } = markColors[state];
   return (
     <View
+      collapsable={false}
       {...rest}
       style={[
         styles.box,

@@ -29,7 +29,11 @@ type Props = {
 const HOME = { x: 0, y: 0 };
 const GLIDE = { duration: 200, easing: Easing.out(Easing.back(1.2)) };
 
-/** A piece that follows the finger and glides to wherever it is rendered next. */
+/**
+ * A piece that follows the finger and glides to wherever it is rendered next.
+ * An ancestor whose `zIndex` changes in `onLift` needs `collapsable={false}`:
+ * unflattening it reparents the native view, which cancels the pan gesture.
+ */
 export default function Draggable({
   board,
   id,

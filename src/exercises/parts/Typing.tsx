@@ -28,6 +28,7 @@ export default function Typing({ task, answer, state, onChange }: Props) {
       <AnswerBox
         accessible
         role="status"
+        aria-live="polite"
         aria-label={t('board.typed', { word })}
         state={state}
         style={{ minHeight: wordSize * 2 }}
@@ -55,7 +56,7 @@ export default function Typing({ task, answer, state, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  board: { flexGrow: 1, justifyContent: 'space-between', gap: 8 },
+  board: { flexGrow: 1, justifyContent: 'space-between', gap: 4 },
   // It lies flat, as an upright caret would read as an l.
   caret: {
     width: 18,
