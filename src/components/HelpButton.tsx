@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../theme';
@@ -5,7 +6,7 @@ import Button from './Button';
 
 type Props = { onPress: () => void };
 
-export default function HelpButton({ onPress }: Props) {
+function HelpButton({ onPress }: Props) {
   const { t } = useTranslation();
   return (
     <Button
@@ -18,6 +19,8 @@ export default function HelpButton({ onPress }: Props) {
     />
   );
 }
+
+export default memo(HelpButton);
 
 const styles = StyleSheet.create({
   button: {

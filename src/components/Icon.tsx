@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
@@ -8,8 +9,10 @@ export type IconName = MaterialDesignIconsIconName;
 
 type Props = { name: IconName; size?: number; color?: string };
 
-export default function Icon({ name, size = 24, color = colors.ink }: Props) {
+function Icon({ name, size = 24, color = colors.ink }: Props) {
   return (
     <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />
   );
 }
+
+export default memo(Icon);

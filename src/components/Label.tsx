@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, Text, type TextProps } from 'react-native';
 import { colors, fonts, fontSizes } from '../theme';
 
@@ -24,7 +25,7 @@ function getIosBaselineStyle(fontSize: number) {
   return { paddingTop: offset, marginBottom: -offset };
 }
 
-export default function Label({
+function Label({
   size = fontSizes.body,
   bold,
   color = colors.ink,
@@ -47,3 +48,5 @@ export default function Label({
     />
   );
 }
+
+export default memo(Label);

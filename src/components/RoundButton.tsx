@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, layout, radii, shadows } from '../theme';
 import Icon, { type IconName } from './Icon';
@@ -18,7 +19,7 @@ type Props = {
   disabled?: boolean;
 };
 
-export default function RoundButton({
+function RoundButton({
   icon,
   label,
   onPress,
@@ -43,6 +44,8 @@ export default function RoundButton({
     </Tappable>
   );
 }
+
+export default memo(RoundButton);
 
 const styles = StyleSheet.create({
   round: {

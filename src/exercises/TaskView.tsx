@@ -1,12 +1,9 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   Button,
-  HelpButton,
   OutcomeCard,
-  ProgressBar,
-  RoundButton,
   Screen,
   Solution,
   SoundHint,
@@ -19,6 +16,7 @@ import { layout } from '../theme';
 import Board from './Board';
 import gapFillings from './parts/gapFillings';
 import TaskCard from './TaskCard';
+import TaskHeader from './TaskHeader';
 
 type Props = {
   turn: Turn;
@@ -60,22 +58,20 @@ export default function TaskView({
   const { task, answer, phase, firstMistake, isChecked } = turn;
   const state = isOver(phase) ? 'solved' : isChecked ? 'wrong' : 'open';
   const position = t('exercise.position', { number: index + 1, total });
+  // Solution is the slowest part to mount, so it renders after the feedback.
+  const showsSolution = useDeferredValue(
+    isOver(phase) && !boardSaysItAll(task),
+  );
   return (
     <Screen
       fixed
       header={
-        <>
-          <RoundButton
-            icon="close"
-            label={t('exercise.leave')}
-            onPress={onLeave}
-          />
-          <ProgressBar
-            share={(index + Number(isOver(phase))) / total}
-            label={position}
-          />
-          <HelpButton onPress={onHelp} />
-        </>
+        <TaskHeader
+          progress={(index + Number(isOver(phase))) / total}
+          position={position}
+          onLeave={onLeave}
+          onHelp={onHelp}
+        />
       }
       footer={
         isOver(phase) ? (
@@ -131,9 +127,7 @@ export default function TaskView({
           contentContainerStyle={styles.outcome}
         >
           <OutcomeCard outcome={phase} summary={task.summary}>
-            {!boardSaysItAll(task) && (
-              <Solution task={task} onListen={onListen} />
-            )}
+            {showsSolution && <Solution task={task} onListen={onListen} />}
           </OutcomeCard>
         </ScrollView>
       )}

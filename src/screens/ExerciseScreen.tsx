@@ -6,7 +6,7 @@ import {
   type NavigationAction,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { RetryBanner } from '../components';
@@ -31,7 +31,7 @@ export default function ExerciseScreen({
   const { listenToKeys } = useDevice();
   const voice = useVoice();
   const run = useSetRun(params);
-  const { tasks, index, turn, finished, saver, changeAnswer } = run;
+  const { tasks, index, turn, finished, saver, changeAnswer, noteHelp } = run;
   const sound = useTaskSound(turn.task, tasks[index - 1]);
   const [isHelpOpen, setHelpOpen] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -76,10 +76,10 @@ export default function ExerciseScreen({
     );
   }
 
-  function openHelp() {
-    run.noteHelp();
+  const openHelp = useCallback(() => {
+    noteHelp();
     setHelpOpen(true);
-  }
+  }, [noteHelp]);
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Appear } from '../../components';
@@ -7,7 +8,7 @@ type Props = { width: number; color: string };
 export const ARC_HEIGHT = 26;
 
 /** The swing under one syllable. */
-export default function Arc({ width, color }: Props) {
+function Arc({ width, color }: Props) {
   return (
     <Appear motion="swing" style={styles.arc}>
       <Svg width={width} height={ARC_HEIGHT}>
@@ -22,5 +23,7 @@ export default function Arc({ width, color }: Props) {
     </Appear>
   );
 }
+
+export default memo(Arc);
 
 const styles = StyleSheet.create({ arc: { transformOrigin: 'left' } });

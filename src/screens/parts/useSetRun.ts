@@ -48,17 +48,19 @@ export default function useSetRun({ topicId, setNo, plays }: SetChoice) {
         setTurn(current => withAnswer(current, change)),
       [],
     ),
-    noteHelp: () => setTurn(withHelp),
+    noteHelp: useCallback(() => setTurn(withHelp), []),
     check(): Turn {
       const next = checked(turn);
       setTurn(next);
       if (isOver(next.phase)) {
-        saver.save({
+        const attempt = {
           id: uuid(),
           profileId: child.id,
           answeredAt: new Date().toISOString(),
           ...outcomeOf(next),
-        });
+        };
+        // Deferred, so that the write does not delay the feedback frame.
+        setTimeout(() => saver.save(attempt), 0);
       }
       return next;
     },
