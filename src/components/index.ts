@@ -6,7 +6,7 @@ export { default as Dialog } from './Dialog';
 export { default as ErrorBoundary } from './ErrorBoundary';
 export { default as HelpButton } from './HelpButton';
 export { default as HelpDialog } from './HelpDialog';
-export { default as Icon, type IconName } from './Icon';
+export { default as Icon } from './Icon';
 export { default as Label } from './Label';
 export { default as LetterKeyboard } from './LetterKeyboard';
 export { default as Medal } from './Medal';

@@ -47,10 +47,12 @@ function TaskCard({
 }: Props) {
   const { t } = useTranslation();
   const { width, wordSize, isShort, isRoomy } = useFrame();
-  const { prompt, clue, picture, speech, payload } = task;
+  const { prompt, clue, speech, payload } = task;
   const line = 'line' in payload ? payload.line : null;
   const hasText = Boolean(line || clue);
   const showsPrompt = !(isShort && crowded);
+  // On a short screen, `clue` and `line` under a tip need the picture's width.
+  const picture = !showsPrompt && clue && line ? null : task.picture;
   const showsPosition =
     showsPrompt && !(isShort && (isTyped(task) || task.type === 'sort'));
 

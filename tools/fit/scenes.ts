@@ -10,7 +10,7 @@ import { layoutFaults } from './layoutFaults';
 type Scene = { name: string; turn: Turn; helpStep?: number };
 
 /** A task untouched, on its second try with its longest tip, solved, and in each step of its help. */
-export function scenesOf(task: Task): Scene[] {
+function scenesOf(task: Task): Scene[] {
   const open = startTurn(deal(task));
   const missed = checked(withAnswer(open, () => wrongAnswer(open.task)));
   const [tip] = [

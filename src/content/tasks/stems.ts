@@ -240,7 +240,7 @@ export default (): SetDraft[] => [
         fill('Unsere [Wohn]ung ist hell.', 'wohnen'),
         fill('Wir müssen das Eis be[zahl]en.', 'du zahlst'),
         write('Das [Rennauto] ist schnell.', 'rennen'),
-        write('Der [Schwimmer] taucht.', 'schwimmen'),
+        write('Ali ist ein guter [Schwimmer].', 'schwimmen'),
         write('Der Zug soll gleich [abfahren].', 'Fahrrad'),
         write('Unsere [Lehrerin] liest vor.', 'Lehrer'),
       ],

@@ -1366,7 +1366,7 @@ export const audio: Record<string, () => number> = {
   schwimme_br8qubf: () => require('../../../assets/audio/schwimme_br8qubf.mp3'),
   schwimmen_zivbzoz: () => require('../../../assets/audio/schwimmen_zivbzoz.mp3'),
   schwimmer_5re7hw7: () => require('../../../assets/audio/schwimmer_5re7hw7.mp3'),
-  schwimmerder_kg6ewgw: () => require('../../../assets/audio/schwimmerder_kg6ewgw.mp3'),
+  schwimmerali_numtoix: () => require('../../../assets/audio/schwimmerali_numtoix.mp3'),
   schwimmt_br8qubu: () => require('../../../assets/audio/schwimmt_br8qubu.mp3'),
   schwingebeid_6u5y93f: () => require('../../../assets/audio/schwingebeid_6u5y93f.mp3'),
   schwingebeid_yr7m6wm: () => require('../../../assets/audio/schwingebeid_yr7m6wm.mp3'),
