@@ -1,5 +1,7 @@
 module.exports = {
   testTimeout: 120000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'plain',

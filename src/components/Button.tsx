@@ -19,7 +19,7 @@ type Props = {
   icon?: IconName;
   small?: boolean;
   disabled?: boolean;
-  /** Takes no taps for a moment, without looking disabled. */
+  /** Ignores presses. Unlike `disabled`, it keeps the button's look and focus. */
   resting?: boolean;
   style?: StyleProp<ViewStyle>;
 };
@@ -35,13 +35,21 @@ export default function Button({
   style,
 }: Props) {
   const { fill, text } = looks[look];
+
+  function handlePress() {
+    if (!resting) {
+      onPress();
+    }
+  }
+
   return (
     <Tappable
-      onPress={onPress}
-      disabled={disabled || resting}
+      onPress={handlePress}
+      disabled={disabled}
       style={[
         styles.pill,
         small && styles.small,
+        resting && styles.noPointerEvents,
         { backgroundColor: disabled ? colors.disabled : fill },
         style,
       ]}
@@ -72,5 +80,6 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   small: { minHeight: layout.target, paddingHorizontal: 16, gap: 4 },
+  noPointerEvents: { pointerEvents: 'none' },
   label: { flexShrink: 1 },
 });
