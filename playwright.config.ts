@@ -7,7 +7,7 @@ const DEVELOPMENT_URL = `http://127.0.0.1:${DEVELOPMENT_PORT}`;
 const PRODUCTION_URL = `http://127.0.0.1:${PRODUCTION_PORT}`;
 
 // React logs warnings only in development. All other tests use the faster production build.
-const DEVELOPMENT_TESTS = 'exerciseTypes.spec.ts';
+const DEVELOPMENT_TESTS = /by mouse/;
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -24,12 +24,12 @@ export default defineConfig({
   projects: [
     {
       name: 'production',
-      testIgnore: DEVELOPMENT_TESTS,
+      grepInvert: DEVELOPMENT_TESTS,
       use: { baseURL: PRODUCTION_URL },
     },
     {
       name: 'development',
-      testMatch: DEVELOPMENT_TESTS,
+      grep: DEVELOPMENT_TESTS,
       use: { baseURL: DEVELOPMENT_URL },
     },
   ],

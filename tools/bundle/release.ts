@@ -1,4 +1,5 @@
 import { mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { run, runReactNative } from './run';
 
@@ -49,6 +50,7 @@ export function buildRelease(platform: Platform, folder: string): Release {
     '--minify=false',
     // A stale cache can leave out the worklets without an error.
     '--reset-cache',
+    `--max-workers=${availableParallelism()}`,
     `--bundle-output=${script}`,
     `--sourcemap-output=${sourceMap}`,
     `--assets-dest=${assets}`,
