@@ -1,7 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { allTasks } from '../../src/content/catalogue';
 import { TaskView } from '../../src/exercises';
 import { deal } from '../../src/rules/deal';
 import { checked, startTurn, withAnswer } from '../../src/rules/run';
@@ -24,9 +23,9 @@ function SingleTask({ task }) {
   );
 }
 
-test.each(allTasks())('task $id is solved through its view', task => {
+/** Renders `task` alone, taps its solution and presses „Prüfen“. */
+export function solveTask(task) {
   render(<SingleTask task={task} />, { wrapper: GestureHandlerRootView });
   make(movesToSolve(task));
   fireEvent.press(screen.getByText('Prüfen'));
-  expect(screen.getByText('Richtig!')).toBeOnTheScreen();
-});
+}
