@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { setsOf } from '../../src/content/catalogue';
 import { topicById } from '../../src/content/topics';
 import { movesToSolve, movesToType } from '../../tools/play/moves';
+import { getFirstRound } from '../../tools/play/sampleSets';
 import { standInDevice } from '../standIns/device';
 import { MemoryStore } from '../standIns/MemoryStore';
 import { press, renderApp } from './renderApp';
@@ -34,7 +34,7 @@ export function openTopic(topicId) {
 export async function openSet(topicId, setNo) {
   await openTopic(topicId);
   await press(new RegExp(`^Übung ${setNo}:`));
-  return setsOf(topicId)[setNo - 1].rounds[0];
+  return getFirstRound(topicId, setNo);
 }
 
 export function make(moves) {
