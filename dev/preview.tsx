@@ -44,8 +44,7 @@ function Preview() {
       onChange={ignore}
       onListen={ignore}
       onTake={ignore}
-      onCheck={ignore}
-      onNext={ignore}
+      onSubmit={ignore}
       onHelp={ignore}
       onLeave={ignore}
     />

@@ -31,7 +31,7 @@ export { default as TopicNode } from './TopicNode';
 export { default as VideoTile } from './VideoTile';
 export { default as VideoUnavailable } from './VideoUnavailable';
 export { default as useAnnouncement } from './useAnnouncement';
-export { default as useFrame } from './useFrame';
+export { default as useFrame, type Frame } from './useFrame';
 export { default as TabBar } from './TabBar';
 export { default as AccuracyBar } from './AccuracyBar';
 export { default as AvatarChoice } from './AvatarChoice';

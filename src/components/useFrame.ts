@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fontSizes, layout } from '../theme';
 
+export type Frame = ReturnType<typeof useFrame>;
+
 /** The room that a screen's content has. */
 export default function useFrame() {
   const { width, height } = useWindowDimensions();

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { memo, useDeferredValue, type ComponentType } from 'react';
 import type { TaskType } from '../content/types';
 import BuildWordView from './BuildWordView';
 import CapitaliseView from './CapitaliseView';
@@ -25,8 +25,14 @@ const views: { [Type in TaskType]: ComponentType<ViewProps<Type>> } = {
   relatedWord: RelatedWordView,
 };
 
-export default function Board<Type extends TaskType>(props: ViewProps<Type>) {
+function Board<Type extends TaskType>(
+  props: Omit<ViewProps<Type>, 'disabled'>,
+) {
+  // Disabling changes nothing visible, so it need not delay the feedback frame.
+  const disabled = useDeferredValue(props.state === 'solved');
   const TypeView: ComponentType<ViewProps<Type>> =
     views[props.task.type as Type];
-  return <TypeView {...props} />;
+  return <TypeView {...props} disabled={disabled} />;
 }
+
+export default memo(Board);

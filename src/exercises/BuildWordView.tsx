@@ -1,50 +1,35 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  blockHeight,
-  BlockTile,
-  blockWidth,
-  Label,
-  useFrame,
-} from '../components';
+import { BlockTile, Label, useFrame } from '../components';
 import type { Piece } from '../content/types';
-import { joinTiles, withTile } from '../rules/answers';
-import { colors, fontSizes, layout, radii } from '../theme';
+import { withTile } from '../rules/answers';
+import { colors, radii } from '../theme';
+import { getBuildWordLayout } from './buildWordLayout';
 import AnswerBox from './parts/AnswerBox';
 import Draggable from './parts/Draggable';
 import type { ViewProps } from './parts/types';
 import useDragBoard, { type Point } from './parts/useDragBoard';
-import WordTile, { tileWidth } from './parts/WordTile';
+import WordTile from './parts/WordTile';
 
-/** Syllables are short, so their tiles can be larger. */
-const SYLLABLE_BOOST = 4;
 const BOX = 'box';
-const BOX_INSETS = 20;
-const ARTICLE_WIDTH = 38;
 
+/** All tiles are positioned in one parent, so that moving one does not remount it. */
 export default function BuildWordView({
   task,
   answer,
   state,
+  disabled,
   onChange,
   onTake,
 }: ViewProps<'buildWord'>) {
   const { t } = useTranslation();
-  const { width, wordSize, isShort } = useFrame();
-  const tileSize = wordSize + (task.payload.tiles[0].role ? 0 : SYLLABLE_BOOST);
+  const frame = useFrame();
   const board = useDragBoard();
-  const [lifted, setLifted] = useState(-1);
+  const [liftedTile, setLiftedTile] = useState(-1);
   const { tiles } = task.payload;
-  const laid = answer.map(tile => (tile === null ? { text: '' } : tiles[tile]));
-  const joined = joinTiles(laid.map(piece => piece.text));
-  // The article comes from the last noun.
-  const { article } = laid.at(-1)!;
-  const laidSize = sizeToFit(
-    laid,
-    width - BOX_INSETS - (article ? ARTICLE_WIDTH : 0),
-    tileSize,
-  );
+  const isSolved = state === 'solved';
+  const layout = getBuildWordLayout(tiles, answer, frame);
 
   function drop(tile: number, finger: Point) {
     const slot =
@@ -66,112 +51,92 @@ export default function BuildWordView({
     );
   }
 
-  function renderTile(tile: number, slot?: number) {
-    const { text, role } = tiles[tile];
-    const isLaid = slot !== undefined;
-    const shown = isLaid && role ? joined[slot] : text;
-    const size = isLaid ? laidSize : tileSize;
+  function renderTile(piece: Piece, tile: number) {
+    const { text, role } = piece;
+    const slot = answer.indexOf(tile);
+    const isLaid = slot >= 0;
+    if (isSolved && !isLaid) {
+      return null;
+    }
+    const rect = isLaid ? layout.slots[slot] : layout.trayCells[tile];
+    const fontSize = isLaid ? layout.slotFontSize : layout.trayFontSize;
+    const shownText = isLaid ? layout.laidPieces[slot]!.text : text;
     return (
       <Draggable
         key={tile}
         board={board}
         id={String(tile)}
+        location={slot}
         label={isLaid ? t('board.laid', { text, number: slot + 1 }) : text}
-        onTop={lifted === tile}
-        disabled={state === 'solved'}
+        onTop={liftedTile === tile}
+        disabled={disabled}
+        style={[styles.cell, rect]}
         onTap={() => tap(tile)}
         onLift={() => {
-          setLifted(tile);
-          onTake(tiles[tile]);
+          setLiftedTile(tile);
+          onTake(piece);
         }}
         onDrop={finger => drop(tile, finger)}
       >
         {role ? (
           <BlockTile
-            text={shown}
+            text={shownText}
             role={role}
-            size={size}
+            size={fontSize}
             loose={!isLaid}
-            lostCapital={shown !== text}
+            lostCapital={shownText !== text}
           />
         ) : (
           <WordTile
-            piece={tiles[tile]}
-            size={size}
-            room={width}
-            style={{
-              height: height - 6,
-              width: widthOf(tiles[tile], size, !isLaid),
-            }}
+            piece={piece}
+            size={fontSize}
+            room={frame.width}
+            style={{ width: rect.width, height: rect.height - 6 }}
           />
         )}
       </Draggable>
     );
   }
 
-  const height = blockHeight(tileSize);
   return (
-    <View style={[styles.board, !isShort && styles.spaced]}>
+    <View
+      style={[
+        !frame.isShort && styles.spaced,
+        { height: isSolved ? layout.boxHeight : layout.boardHeight },
+      ]}
+    >
       <AnswerBox
         ref={board.target(BOX)}
-        role="group"
-        aria-label={t('board.word')}
         state={state}
-        style={[
-          styles.box,
-          { height: height + (isShort ? 20 : 48) },
-          answer.includes(lifted) && styles.onTop,
-        ]}
-      >
-        {article && (
+        style={{ height: layout.boxHeight }}
+      />
+      {layout.article && (
+        <View style={[styles.cell, layout.article.rect]}>
           <Label allowFontScaling={false} style={styles.article}>
-            {article}
+            {layout.article.text}
           </Label>
-        )}
-        {answer.map((tile, slot) => (
-          <View
-            key={slot}
-            collapsable={false}
-            ref={board.target(String(slot))}
-            testID={`slot-${slot}`}
-            style={tile === lifted && styles.onTop}
-          >
-            {tile === null ? (
-              <View style={[styles.emptySlot, { height: height - 8 }]} />
-            ) : (
-              renderTile(tile, slot)
-            )}
-          </View>
-        ))}
-      </AnswerBox>
-      {state !== 'solved' && (
-        <View style={styles.tray}>
-          {tiles.map((piece, tile) =>
-            answer.includes(tile) ? (
-              // A laid tile keeps its place, so that the others stay under the finger.
-              <View
-                key={tile}
-                style={[
-                  styles.hollow,
-                  { width: widthOf(piece, tileSize, true), height },
-                ]}
-              />
-            ) : (
-              <View
-                key={tile}
-                collapsable={false}
-                style={[
-                  styles.place,
-                  { width: widthOf(piece, tileSize, true), height },
-                  tile === lifted && styles.onTop,
-                ]}
-              >
-                {renderTile(tile)}
-              </View>
-            ),
-          )}
         </View>
       )}
+      {layout.slots.map((rect, slot) => (
+        <View
+          key={slot}
+          collapsable={false}
+          ref={board.target(String(slot))}
+          testID={`slot-${slot}`}
+          style={[styles.cell, rect]}
+        >
+          {answer[slot] === null && <View style={styles.emptySlot} />}
+        </View>
+      ))}
+      {/* A laid tile keeps its tray cell, so that the others stay under the finger. */}
+      {layout.trayCells.map(
+        (rect, tile) =>
+          !isSolved &&
+          answer.includes(tile) && (
+            <View key={tile} style={[styles.cell, styles.emptyCell, rect]} />
+          ),
+      )}
+      {tiles.map(renderTile)}
     </View>
   );
 }
@@ -191,45 +156,18 @@ function slotFor(
   return candidates.find(slot => slot >= 0)!;
 }
 
-const EMPTY_SLOT_WIDTH = 60;
-
-function widthOf({ text, role }: Piece, size: number, loose = false): number {
-  if (!text) {
-    return EMPTY_SLOT_WIDTH;
-  }
-  return role
-    ? blockWidth({ text, role }, size, loose)
-    : Math.max(layout.target, tileWidth({ text }, size)) + (loose ? 12 : 0);
-}
-
-function sizeToFit(pieces: Piece[], room: number, size: number): number {
-  const total = pieces.reduce((sum, piece) => sum + widthOf(piece, size), 0);
-  return total <= room || size <= fontSizes.small
-    ? size
-    : sizeToFit(pieces, room, size - 1);
-}
-
 const styles = StyleSheet.create({
-  board: { gap: 10 },
-  spaced: { gap: 20, marginTop: 4 },
-  box: { gap: 1 },
-  article: { width: ARTICLE_WIDTH, paddingTop: 6 },
+  spaced: { marginTop: 4 },
+  cell: { position: 'absolute', justifyContent: 'center' },
+  article: { paddingTop: 6 },
   emptySlot: {
-    width: EMPTY_SLOT_WIDTH - 4,
+    flex: 1,
     marginHorizontal: 2,
+    marginVertical: 4,
     borderRadius: 12,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.answerBorder,
   },
-  tray: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: 10,
-    rowGap: 6,
-  },
-  place: { justifyContent: 'center' },
-  hollow: { borderRadius: radii.tile, backgroundColor: colors.softFill },
-  onTop: { zIndex: 1 },
+  emptyCell: { borderRadius: radii.tile, backgroundColor: colors.softFill },
 });

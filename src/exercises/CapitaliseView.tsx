@@ -10,6 +10,7 @@ export default function CapitaliseView({
   task,
   answer,
   state,
+  disabled,
   onChange,
 }: ViewProps<'capitalise'>) {
   const { width, wordSize, isShort } = useFrame();
@@ -28,7 +29,7 @@ export default function CapitaliseView({
             key={index}
             role="checkbox"
             aria-checked={isMarked}
-            disabled={state === 'solved'}
+            disabled={disabled}
             onPress={() => onChange(marks => toggled(marks, index))}
           >
             <WordTile

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Appear, Label, Picture, Tappable } from '../components';
 import { toggled } from '../rules/answers';
-import { colors, shadows } from '../theme';
+import { colors } from '../theme';
 import Arc from './parts/Arc';
+import KingCandidate from './parts/KingCandidate';
 import markColors from './parts/markColors';
 import type { ViewProps } from './parts/types';
 import useLetterCells from './parts/useLetterCells';
@@ -12,56 +12,31 @@ export default function MarkKingsView({
   task,
   answer,
   state,
+  disabled,
   onChange,
 }: ViewProps<'markKings'>) {
-  const { t } = useTranslation();
   const { syllables } = task.payload;
   const entries = syllables.flat();
   const { cell, size } = useLetterCells(entries.join('').length);
-  const crownedLook = {
-    backgroundColor: state === 'open' ? colors.gold : markColors[state].fill,
-  };
+  const crownedFill = state === 'open' ? colors.gold : markColors[state].fill;
+  const toggleCrown = useCallback(
+    (index: number) => onChange(marks => toggled(marks, index)),
+    [onChange],
+  );
 
-  // Both letters of a double king look like any other, and one tap crowns both.
-  const renderEntry = (place: number) => {
-    const isCrowned = answer.includes(place);
-    const lettersBefore = entries.slice(0, place).join('').length;
-    return (
-      <View key={place} style={styles.entry}>
-        <View style={[styles.crown, { height: size }]}>
-          {isCrowned && (
-            <Appear motion="drop">
-              <Picture name="crown" size={size} />
-            </Appear>
-          )}
-        </View>
-        <View style={styles.row}>
-          {[...entries[place]].map((letter, index) => (
-            <Tappable
-              key={index}
-              role="checkbox"
-              aria-checked={isCrowned}
-              aria-label={t('board.letter', {
-                letter,
-                number: lettersBefore + index + 1,
-              })}
-              disabled={state === 'solved'}
-              onPress={() => onChange(marks => toggled(marks, place))}
-              style={[
-                styles.letter,
-                { width: cell - 2 },
-                isCrowned && crownedLook,
-              ]}
-            >
-              <Label bold centered size={size}>
-                {letter}
-              </Label>
-            </Tappable>
-          ))}
-        </View>
-      </View>
-    );
-  };
+  const renderEntry = (index: number) => (
+    <KingCandidate
+      key={index}
+      letters={entries[index]}
+      index={index}
+      letterNumber={entries.slice(0, index).join('').length + 1}
+      crownedFill={answer.includes(index) ? crownedFill : null}
+      cellWidth={cell}
+      fontSize={size}
+      disabled={disabled}
+      onToggle={toggleCrown}
+    />
+  );
 
   return (
     <View style={[styles.row, styles.board]}>
@@ -91,14 +66,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   row: { flexDirection: 'row' },
-  entry: { alignItems: 'center', marginBottom: 4 },
-  crown: { justifyContent: 'flex-end' },
-  letter: {
-    minHeight: 64,
-    marginHorizontal: 1,
-    justifyContent: 'center',
-    borderRadius: 10,
-    backgroundColor: colors.card,
-    boxShadow: shadows.raised,
-  },
 });

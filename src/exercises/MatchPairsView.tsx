@@ -20,6 +20,7 @@ export default function MatchPairsView({
   task,
   answer,
   state,
+  disabled,
   onChange,
   onTake,
 }: ViewProps<'matchPairs'>) {
@@ -96,7 +97,7 @@ export default function MatchPairsView({
             label={partner ? t('board.joined', { text, partner }) : text}
             selected={isHeld}
             onTop={isHeld}
-            disabled={isSolved}
+            disabled={disabled}
             onTap={() => tap(piece)}
             onLift={() => take(piece)}
             onDrop={finger =>

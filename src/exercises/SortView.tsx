@@ -19,6 +19,7 @@ export default function SortView({
   task,
   answer,
   state,
+  disabled,
   onChange,
   onTake,
 }: ViewProps<'sort'>) {
@@ -68,7 +69,7 @@ export default function SortView({
         label={basket ? t('board.sorted', { text, basket }) : text}
         selected={held === text}
         onTop={held === text}
-        disabled={isSolved}
+        disabled={disabled}
         onTap={() => tap(piece)}
         onLift={() => take(piece)}
         onDrop={finger => put(text, board.targetAt(finger, baskets))}
@@ -109,7 +110,7 @@ export default function SortView({
             >
               <Tappable
                 aria-label={t('board.basket', { basket })}
-                disabled={isSolved}
+                disabled={disabled}
                 onPress={() => put(held, basket)}
                 style={styles.opening}
               >

@@ -1,10 +1,12 @@
-import { useTranslation } from 'react-i18next';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Appear, Card, Icon, Label, Tappable } from '../components';
+import { Appear, Card, Label } from '../components';
 import { splitAt } from '../content/blocks';
 import { toggled } from '../rules/answers';
 import { colors, fontSizes } from '../theme';
 import Arc, { ARC_HEIGHT } from './parts/Arc';
+import CutButton from './parts/CutButton';
+import LetterRow from './parts/LetterRow';
 import markColors from './parts/markColors';
 import type { ViewProps } from './parts/types';
 import useLetterCells from './parts/useLetterCells';
@@ -14,9 +16,9 @@ export default function SwingSyllablesView({
   task,
   answer,
   state,
+  disabled,
   onChange,
 }: ViewProps<'swingSyllables'>) {
-  const { t } = useTranslation();
   const {
     word: { text, article },
     into,
@@ -25,6 +27,10 @@ export default function SwingSyllablesView({
   const { line, fill } = markColors[state];
   const height = Math.max(56, size * 1.5);
   const parts = answer.length ? splitAt(text, answer) : [];
+  const toggleCut = useCallback(
+    (index: number) => onChange(cuts => toggled(cuts, index)),
+    [onChange],
+  );
 
   return (
     <Card style={styles.card}>
@@ -59,39 +65,27 @@ export default function SwingSyllablesView({
             </View>
           );
         })}
-        <View
-          accessible
-          role="img"
-          aria-label={text}
-          style={[styles.letters, { height }]}
-        >
-          {[...text].map((letter, index) => (
-            <View key={index} style={[styles.cell, { width: cell }]}>
-              <Label bold centered size={size} style={{ width: size * 1.2 }}>
-                {letter}
-              </Label>
-            </View>
-          ))}
-        </View>
+        <LetterRow
+          text={text}
+          cellWidth={cell}
+          fontSize={size}
+          height={height}
+        />
         {[...text].slice(1).map((_, index) => {
-          const border = index + 1;
-          const isCut = answer.includes(border);
+          const cutIndex = index + 1;
+          const isCut = answer.includes(cutIndex);
           return (
-            <Tappable
-              key={border}
-              role="checkbox"
-              aria-checked={isCut}
-              aria-label={t('board.gap', { letters: text.slice(0, border) })}
-              disabled={state === 'solved'}
-              onPress={() => onChange(cuts => toggled(cuts, border))}
-              style={[styles.gap, { left: (border - 0.5) * cell, width: cell }]}
-            >
-              {!isCut && state !== 'solved' && (
-                <View style={{ marginTop: height - 20 }}>
-                  <Icon name="menu-up" color={colors.progress} />
-                </View>
-              )}
-            </Tappable>
+            <CutButton
+              key={cutIndex}
+              word={text}
+              index={cutIndex}
+              isCut={isCut}
+              showsMarker={!isCut && state !== 'solved'}
+              cellWidth={cell}
+              rowHeight={height}
+              disabled={disabled}
+              onToggle={toggleCut}
+            />
           );
         })}
       </View>
@@ -106,9 +100,6 @@ const styles = StyleSheet.create({
     paddingTop: 20,
     paddingBottom: 8,
   },
-  letters: { flexDirection: 'row', alignItems: 'center' },
-  cell: { alignItems: 'center' },
   part: { position: 'absolute', top: 0 },
   box: { marginHorizontal: 1, borderRadius: 8, borderWidth: 2 },
-  gap: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center' },
 });

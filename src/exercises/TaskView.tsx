@@ -1,21 +1,15 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  Button,
-  OutcomeCard,
-  Screen,
-  Solution,
-  SoundHint,
-  TipCard,
-} from '../components';
+import { StyleSheet, View } from 'react-native';
+import { OutcomeCard, Screen, Solution } from '../components';
 import type { Piece, Task } from '../content/types';
 import type { Answer } from '../rules/answers';
 import { canCheck, isOver, type Turn } from '../rules/run';
-import { layout } from '../theme';
 import Board from './Board';
-import gapFillings from './parts/gapFillings';
-import TaskCard from './TaskCard';
+import CardScrollView from './parts/CardScrollView';
+import getGap from './parts/getGap';
+import TaskButton from './TaskButton';
+import TaskCards from './TaskCards';
 import TaskHeader from './TaskHeader';
 
 type Props = {
@@ -26,13 +20,12 @@ type Props = {
   peeking?: boolean;
   /** Why a dictation cannot be heard. */
   silence?: 'muted' | 'soundOff' | null;
-  resting?: boolean;
   banner?: ReactNode;
   onChange: (change: (answer: Answer) => Answer) => void;
   onListen: (text: string) => void;
   onTake: (piece: Piece) => void;
-  onCheck: () => void;
-  onNext: () => void;
+  /** Checks the answer, or goes on once the task is over. */
+  onSubmit: () => void;
   onHelp: () => void;
   onLeave: () => void;
 };
@@ -44,13 +37,11 @@ export default function TaskView({
   total,
   peeking,
   silence,
-  resting,
   banner,
   onChange,
   onListen,
   onTake,
-  onCheck,
-  onNext,
+  onSubmit,
   onHelp,
   onLeave,
 }: Props) {
@@ -74,44 +65,24 @@ export default function TaskView({
         />
       }
       footer={
-        isOver(phase) ? (
-          <Button
-            label={t('next')}
-            look={phase === 'right' ? 'right' : 'main'}
-            resting={resting}
-            onPress={onNext}
-          />
-        ) : (
-          <Button
-            label={t('exercise.check')}
-            disabled={!canCheck(turn)}
-            resting={resting}
-            onPress={onCheck}
-          />
-        )
+        <TaskButton
+          phase={phase}
+          canCheck={canCheck(turn)}
+          onPress={onSubmit}
+        />
       }
     >
       {banner}
-      <ScrollView
+      <TaskCards
         key={`cards ${task.id}`}
-        style={styles.scroller}
-        contentContainerStyle={styles.cards}
-      >
-        {phase === 'second' && firstMistake && (
-          <TipCard tip={firstMistake.tip} onListen={onListen} />
-        )}
-        <TaskCard
-          task={task}
-          position={position}
-          state={state}
-          crowded={
-            phase === 'second' || (isOver(phase) && Boolean(task.example))
-          }
-          onListen={onListen}
-          {...gapFillings(turn, peeking)}
-        />
-        {silence && !isOver(phase) && <SoundHint cause={silence} />}
-      </ScrollView>
+        task={task}
+        position={position}
+        tip={phase === 'second' ? firstMistake?.tip : undefined}
+        silence={isOver(phase) ? null : silence}
+        crowded={phase === 'second' || (isOver(phase) && Boolean(task.example))}
+        onListen={onListen}
+        gap={getGap(turn, state, peeking)}
+      />
       <View key={task.id} testID="board" style={styles.board}>
         <Board
           task={task}
@@ -122,14 +93,11 @@ export default function TaskView({
         />
       </View>
       {isOver(phase) && (
-        <ScrollView
-          style={styles.scroller}
-          contentContainerStyle={styles.outcome}
-        >
+        <CardScrollView contentStyle={styles.outcome}>
           <OutcomeCard outcome={phase} summary={task.summary}>
             {showsSolution && <Solution task={task} onListen={onListen} />}
           </OutcomeCard>
-        </ScrollView>
+        </CardScrollView>
       )}
     </Screen>
   );
@@ -149,9 +117,6 @@ function boardSaysItAll({ type, example }: Task): boolean {
 }
 
 const styles = StyleSheet.create({
-  // Reaches into the gutters, so that the cards' shadows are not cut off.
-  scroller: { flexGrow: 0, flexShrink: 1, marginHorizontal: -layout.gutter },
-  cards: { gap: 8, paddingHorizontal: layout.gutter, paddingBottom: 8 },
-  outcome: { paddingHorizontal: layout.gutter, overflow: 'hidden' },
+  outcome: { overflow: 'hidden' },
   board: { flexGrow: 1, zIndex: 1, marginTop: -4 },
 });

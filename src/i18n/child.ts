@@ -54,7 +54,6 @@ export default {
     gap: 'Lücke nach {{letters}}',
     blank: 'Lücke',
     options: 'Antworten',
-    word: 'Dein Wort',
     typed: 'Dein Wort: {{word}}',
     laid: '{{text}}, auf Platz {{number}}',
     basket: 'Korb: {{basket}}',

@@ -8,16 +8,17 @@ import {
 } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { v4 as uuid } from 'uuid';
 import { RetryBanner } from '../components';
 import { useDevice } from '../device/DeviceContext';
 import { TaskView } from '../exercises';
 import { isTyped } from '../rules/mistakes';
-import { scoreOf } from '../rules/run';
+import { isOver, scoreOf } from '../rules/run';
 import { typed } from '../rules/typing';
 import StopDialog from './parts/StopDialog';
 import TaskHelp from './parts/TaskHelp';
-import useRest from './parts/useRest';
+import useDoubleTapGuard from './parts/useDoubleTapGuard';
 import useSetRun, { type SetChoice } from './parts/useSetRun';
 import useTaskSound from './parts/useTaskSound';
 import useVoice from './parts/useVoice';
@@ -35,7 +36,7 @@ export default function ExerciseScreen({
   const sound = useTaskSound(turn.task, tasks[index - 1]);
   const [isHelpOpen, setHelpOpen] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction>();
-  const isResting = useRest(`${index} ${turn.phase}`) && turn.isChecked;
+  const isDoubleTap = useDoubleTapGuard(`${index} ${turn.phase}`);
 
   const isSetOver = finished.length === tasks.length;
   const takesKeys =
@@ -76,6 +77,17 @@ export default function ExerciseScreen({
     );
   }
 
+  const handleSubmit = useLatestCallback(() => {
+    if (isSetOver || (turn.isChecked && isDoubleTap())) {
+      return;
+    }
+    if (isOver(turn.phase)) {
+      run.goOn();
+    } else {
+      check();
+    }
+  });
+
   const openHelp = useCallback(() => {
     noteHelp();
     setHelpOpen(true);
@@ -87,15 +99,13 @@ export default function ExerciseScreen({
         turn={turn}
         index={index}
         total={tasks.length}
-        resting={isResting || isSetOver}
         banner={
           saver.failed && (
             <RetryBanner failed="write" onRetry={() => saver.save()} />
           )
         }
         onChange={changeAnswer}
-        onCheck={check}
-        onNext={run.goOn}
+        onSubmit={handleSubmit}
         onHelp={openHelp}
         onLeave={navigation.goBack}
         {...sound}

@@ -1,6 +1,7 @@
 import {
   StackActions,
   useNavigation,
+  type NavigationAction,
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
@@ -29,7 +30,7 @@ import { colors, fontSizes } from '../theme';
 import { useChild } from './parts/ChildContext';
 import ScreenHelp from './parts/ScreenHelp';
 import useAttemptSaver from './parts/useAttemptSaver';
-import useRest from './parts/useRest';
+import useDoubleTapGuard from './parts/useDoubleTapGuard';
 import type { SetChoice } from './parts/useSetRun';
 import useVoice from './parts/useVoice';
 
@@ -49,7 +50,7 @@ export default function ResultScreen({
   const navigation = useNavigation();
   const child = useChild();
   const voice = useVoice();
-  const isResting = useRest(playId);
+  const isDoubleTap = useDoubleTapGuard(playId);
   const { save: saveAttempts, failed } = useAttemptSaver(unsaved);
   const [finishSet, { data: saved, isError }] = useFinishSetMutation();
   const stars = starsForSet(score.firstTry, score.total);
@@ -79,6 +80,12 @@ export default function ResultScreen({
     return voice.stop;
   }, [saved, stars, voice]);
 
+  function navigate(action: NavigationAction) {
+    if (!isDoubleTap()) {
+      navigation.dispatch(action);
+    }
+  }
+
   const again: SetChoice = { topicId, setNo, plays: plays + 1 };
   const praise =
     stars === 3
@@ -93,9 +100,8 @@ export default function ResultScreen({
         <>
           <Button
             label={t('result.toPath')}
-            resting={isResting}
             onPress={() =>
-              navigation.dispatch(
+              navigate(
                 StackActions.popTo('Child', {
                   screen: 'Learn',
                   params: { screen: 'Path', pop: true },
@@ -106,10 +112,7 @@ export default function ResultScreen({
           <Button
             look="soft"
             label={t('result.again')}
-            resting={isResting}
-            onPress={() =>
-              navigation.dispatch(StackActions.replace('Exercise', again))
-            }
+            onPress={() => navigate(StackActions.replace('Exercise', again))}
           />
         </>
       }

@@ -33,12 +33,12 @@ for (const viewport of viewports) {
       await app.press('Sand');
       await app.press('Prüfen');
       await expectAccessibleLayout(page, 'second try');
-      await app.press('Prüfen');
+      await app.pressAfterDelay('Prüfen');
       await expectAccessibleLayout(page, 'solution');
-      await app.press('Weiter');
+      await app.pressAfterDelay('Weiter');
       await app.solveAll(tasks.slice(1));
       await expectAccessibleLayout(page, 'result');
-      await app.press('Zum Lernpfad');
+      await app.pressAfterDelay('Zum Lernpfad');
       await app.press('Kind wechseln');
       await expectAccessibleLayout(page, 'picker');
     });

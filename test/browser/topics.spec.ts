@@ -5,7 +5,7 @@ test.beforeEach(({ app }) => app.startAs('Mia'));
 
 async function playSet(app, topicId, setNo) {
   await app.solveAll(await app.openSet(topicId, setNo));
-  await app.press('Zum Lernpfad');
+  await app.pressAfterDelay('Zum Lernpfad');
 }
 
 for (const { id } of topicsOf('blocks')) {

@@ -19,6 +19,22 @@ test('tiles rearranged before checking count as correct on the first try', async
   });
 });
 
+test('a tile keeps its view when it is laid', async () => {
+  await startAsMia();
+  await openSet('compounds', 2);
+  const tile = screen.getByRole('button', { name: 'Sand' });
+  await press('Sand');
+  expect(tile).toHaveAccessibleName('Sand, auf Platz 1');
+});
+
+test('the controls of a solved board are disabled', async () => {
+  await startAsMia();
+  const [task] = await openSet('plurals', 1);
+  make(movesToSolve(task));
+  await press('Prüfen');
+  expect(screen.queryAllByRole('checkbox', { disabled: false })).toEqual([]);
+});
+
 test.each([
   ['markKings', 'kings', 'Buchstabe 2: u'],
   ['swingSyllables', 'syllables', 'Lücke nach Ho'],

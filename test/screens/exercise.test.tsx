@@ -153,6 +153,18 @@ describe('an accidental tap', () => {
   });
 });
 
+test('a double tap on the last „Weiter“ stays on the result', async () => {
+  await startAsMia();
+  const tasks = await openSet('kings', 1);
+  await solveAll(tasks.slice(0, -1));
+  make(movesToSolve(tasks.at(-1)));
+  await press('Prüfen');
+  fireEvent.press(screen.getByRole('button', { name: 'Weiter' }));
+  await wait(150);
+  await press('Noch einmal');
+  expectShown('img', '3 von 3 Sternen');
+});
+
 describe('leaving a set', () => {
   let store;
 

@@ -17,7 +17,7 @@ function SingleTask({ task }) {
       index={0}
       total={1}
       onChange={change => setTurn(current => withAnswer(current, change))}
-      onCheck={() => setTurn(checked)}
+      onSubmit={() => setTurn(checked)}
       onTake={noop}
     />
   );

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { topicById, type TopicId } from '../../src/content/topics';
 import type { Task } from '../../src/content/types';
+import { DOUBLE_TAP_MS } from '../../src/screens/parts/useDoubleTapGuard';
 import { movesToSolve, type Move } from './moves';
 import { getFirstRound } from './sampleSets';
 
@@ -21,6 +22,17 @@ export class Player {
 
   async press(name: string | RegExp) {
     await this.button(name)[this.byTouch ? 'tap' : 'click']();
+  }
+
+  /** Waits until the app no longer takes a press on this button for a double tap. */
+  async waitOutDoubleTap(name: string) {
+    await this.button(name).waitFor();
+    await this.page.waitForTimeout(DOUBLE_TAP_MS);
+  }
+
+  async pressAfterDelay(name: string) {
+    await this.waitOutDoubleTap(name);
+    await this.press(name);
   }
 
   async make(moves: Move[]) {
@@ -86,7 +98,7 @@ export class Player {
   async solveAll(tasks: Task[]) {
     for (const task of tasks) {
       await this.solve(task);
-      await this.press('Weiter');
+      await this.pressAfterDelay('Weiter');
     }
   }
 }

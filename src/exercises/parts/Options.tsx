@@ -14,6 +14,7 @@ export default function Options({
   task,
   answer,
   state,
+  disabled,
   onChange,
   onTake,
 }: Props) {
@@ -53,7 +54,7 @@ export default function Options({
             key={option.text}
             role="radio"
             aria-checked={isChosen}
-            disabled={isSolved}
+            disabled={disabled}
             onPress={choose}
             style={isSolved && !isChosen && styles.faded}
           >

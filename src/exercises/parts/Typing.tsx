@@ -5,6 +5,7 @@ import { Label, LetterKeyboard, useFrame } from '../../components';
 import { typed, wordAroundGap } from '../../rules/typing';
 import { colors, fittingSize } from '../../theme';
 import AnswerBox from './AnswerBox';
+import DeferredUnmount from './DeferredUnmount';
 import markColors from './markColors';
 import type { ViewProps } from './types';
 
@@ -50,7 +51,9 @@ export default function Typing({ task, answer, state, onChange }: Props) {
           {end}
         </Label>
       </AnswerBox>
-      {!isSolved && <LetterKeyboard onKey={onKey} />}
+      <DeferredUnmount hidden={isSolved}>
+        <LetterKeyboard onKey={onKey} />
+      </DeferredUnmount>
     </View>
   );
 }

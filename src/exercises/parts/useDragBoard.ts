@@ -8,13 +8,19 @@ const REACH = 14;
 
 function createDragBoard() {
   const targets = new Map<string, View | null>();
+  const targetRefs = new Map<string, (view: View | null) => void>();
   return {
     /** Where a piece was when it left its place, so that it glides on from there. */
     departures: new Map<string, Point>(),
 
-    /** A ref that makes a view a place to drop on. */
-    target: (name: string) => (view: View | null) => {
-      targets.set(name, view);
+    /** A stable ref callback that registers a view as the drop target `name`. */
+    target(name: string) {
+      if (!targetRefs.has(name)) {
+        targetRefs.set(name, view => {
+          targets.set(name, view);
+        });
+      }
+      return targetRefs.get(name);
     },
 
     /** The nearest of the named targets within reach of the point. */
