@@ -5,16 +5,15 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { useFrame } from '../components';
 import type { Piece } from '../content/types';
 import { without } from '../rules/answers';
-import { colors } from '../theme';
 import Draggable from './parts/Draggable';
 import markColors from './parts/markColors';
+import PairTile, { BoardStateContext } from './parts/PairTile';
 import type { ViewProps } from './parts/types';
 import useDragBoard from './parts/useDragBoard';
-import WordTile, { tileWidth } from './parts/WordTile';
+import { tileWidth } from './parts/WordTile';
 
 const ROW_GAP = 6;
 const MIN_LANE = 36;
-const HELD = { line: colors.title, fill: colors.gold };
 
 export default function MatchPairsView({
   task,
@@ -104,17 +103,15 @@ export default function MatchPairsView({
               join(text, board.targetAt(finger, oppositeOf(text)))
             }
           >
-            <View ref={board.target(text)}>
-              <WordTile
-                piece={
-                  isSolved ? { ...piece, text: piece.whole ?? text } : piece
-                }
-                size={wordSize}
-                room={room}
-                marked={isHeld ? HELD : Boolean(partner) && markColors[state]}
-                style={{ width: room, height: rowHeight }}
-              />
-            </View>
+            <PairTile
+              ref={board.target(text)}
+              piece={piece}
+              fontSize={wordSize}
+              width={room}
+              height={rowHeight}
+              isHeld={isHeld}
+              isJoined={Boolean(partner)}
+            />
           </Draggable>
         );
       })}
@@ -124,36 +121,41 @@ export default function MatchPairsView({
   const { line } = markColors[state];
   return (
     <View style={[styles.board, !isShort && styles.spaced]}>
-      {renderColumn(left, leftWidth)}
-      <Svg width={lane} height={left.length * (rowHeight + ROW_GAP) - ROW_GAP}>
-        {left.flatMap((_, row) =>
-          [0, lane].map(x => (
-            <Circle
-              key={`${x} ${row}`}
-              cx={x}
-              cy={middleOf(row)}
-              r={6}
-              fill={line}
-            />
-          )),
-        )}
-        {Object.entries(answer).map(([from, to]) => {
-          const [start, end] = [
-            leftTexts.indexOf(from),
-            rightTexts.indexOf(to),
-          ].map(middleOf);
-          return (
-            <Path
-              key={from}
-              d={`M2 ${start}L${lane - 2} ${end}`}
-              stroke={line}
-              strokeWidth={4}
-              strokeLinecap="round"
-            />
-          );
-        })}
-      </Svg>
-      {renderColumn(right, width - lane - leftWidth)}
+      <BoardStateContext value={state}>
+        {renderColumn(left, leftWidth)}
+        <Svg
+          width={lane}
+          height={left.length * (rowHeight + ROW_GAP) - ROW_GAP}
+        >
+          {left.flatMap((_, row) =>
+            [0, lane].map(x => (
+              <Circle
+                key={`${x} ${row}`}
+                cx={x}
+                cy={middleOf(row)}
+                r={6}
+                fill={line}
+              />
+            )),
+          )}
+          {Object.entries(answer).map(([from, to]) => {
+            const [start, end] = [
+              leftTexts.indexOf(from),
+              rightTexts.indexOf(to),
+            ].map(middleOf);
+            return (
+              <Path
+                key={from}
+                d={`M2 ${start}L${lane - 2} ${end}`}
+                stroke={line}
+                strokeWidth={4}
+                strokeLinecap="round"
+              />
+            );
+          })}
+        </Svg>
+        {renderColumn(right, width - lane - leftWidth)}
+      </BoardStateContext>
     </View>
   );
 }
