@@ -1,23 +1,15 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-type Props = {
-  hidden: boolean;
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
-};
+type Props = { hidden: boolean; children: ReactNode };
 
-/** A view that disappears at once when `hidden`, and unmounts its children after that frame. */
-export default function DeferredUnmount({ hidden, style, children }: Props) {
+/** Hides `children` at once, and leaves the slower unmount to a deferred render. */
+export default function DeferredUnmount({ hidden, children }: Props) {
   const wasHidden = useDeferredValue(hidden);
   if (hidden && wasHidden) {
     return null;
   }
-  return (
-    <View collapsable={false} style={[style, hidden && styles.hidden]}>
-      {children}
-    </View>
-  );
+  return <View style={hidden && styles.hidden}>{children}</View>;
 }
 
 const styles = StyleSheet.create({ hidden: { display: 'none' } });
