@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import Draggable from '../../src/exercises/parts/Draggable';
 import { movesToSolve } from '../../tools/play/moves';
@@ -33,6 +33,16 @@ test('the controls of a solved board are disabled', async () => {
   make(movesToSolve(task));
   await press('Prüfen');
   expect(screen.queryAllByRole('checkbox', { disabled: false })).toEqual([]);
+});
+
+test('a solved pair shows its word without the gap', async () => {
+  await startAsMia();
+  const [task] = await openSet('kings', 4);
+  make(movesToSolve(task));
+  await press('Prüfen');
+  expect(
+    within(screen.getByTestId('board')).getByText('Schaf'),
+  ).toBeOnTheScreen();
 });
 
 test.each([
