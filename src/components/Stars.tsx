@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme';
@@ -6,7 +7,7 @@ import Icon from './Icon';
 
 type Props = { count: number; size?: number; animated?: boolean };
 
-export default function Stars({ count, size = 24, animated }: Props) {
+function Stars({ count, size = 24, animated }: Props) {
   const { t } = useTranslation();
   return (
     <View
@@ -40,5 +41,7 @@ export default function Stars({ count, size = 24, animated }: Props) {
     </View>
   );
 }
+
+export default memo(Stars);
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

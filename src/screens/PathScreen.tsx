@@ -1,41 +1,27 @@
-import {
-  CommonActions,
-  StackActions,
-  useNavigation,
-} from '@react-navigation/native';
-import { useRef } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
-  View,
   type LayoutChangeEvent,
   type ScrollView,
 } from 'react-native';
 import {
   Label,
-  PathBend,
   Picture,
   RetryBanner,
   Screen,
-  StrategyBanner,
   Tappable,
-  TopicNode,
   useFrame,
 } from '../components';
 import { avatars } from '../content/avatars';
-import {
-  SETS_PER_TOPIC,
-  strategyById,
-  topics,
-  topicsOf,
-} from '../content/topics';
+import { SETS_PER_TOPIC, topics } from '../content/topics';
 import {
   lastTopicId,
   resultOf,
   suggestedTopicId,
   topicStars,
 } from '../rules/stars';
-import { useProgressQuery } from '../store';
 import {
   colors,
   fittingSize,
@@ -45,7 +31,9 @@ import {
   shadows,
 } from '../theme';
 import { useChild } from './parts/ChildContext';
+import PathStep from './parts/PathStep';
 import ScreenHelp from './parts/ScreenHelp';
+import useChildProgress from './parts/useChildProgress';
 
 const HEADER_BUTTONS_WIDTH = 184;
 /** How much of the path shows above the child's last topic. */
@@ -55,17 +43,16 @@ export default function PathScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const child = useChild();
-  const { width, isRoomy } = useFrame();
-  const { data: progress, isError, refetch } = useProgressQuery(child.id);
+  const { width } = useFrame();
+  const { progress, isError, refetch } = useChildProgress();
   const scroller = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
   const results = progress?.results ?? [];
   const suggested = suggestedTopicId(results);
   const last = lastTopicId(results) ?? topics[0].id;
-  const inset = isRoomy ? 72 : 8;
   const greeting = t('path.greeting', { name: child.name });
 
-  function scrollOnce({ nativeEvent }: LayoutChangeEvent) {
+  const scrollOnce = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
     if (!hasScrolled.current) {
       hasScrolled.current = true;
       scroller.current?.scrollTo({
@@ -73,7 +60,7 @@ export default function PathScreen() {
         animated: false,
       });
     }
-  }
+  }, []);
 
   return (
     <Screen
@@ -112,39 +99,18 @@ export default function PathScreen() {
       {isError && <RetryBanner failed="read" onRetry={refetch} />}
       {progress &&
         topics.map(topic => {
-          const step = topicsOf(topic.strategyId).indexOf(topic);
-          const side = step % 2 ? 'right' : 'left';
+          const ownResults = results.filter(row => row.topicId === topic.id);
           return (
-            <View
+            <PathStep
               key={topic.id}
-              onLayout={topic.id === last ? scrollOnce : undefined}
-            >
-              {step === 0 && (
-                <StrategyBanner strategy={strategyById[topic.strategyId]} />
+              topic={topic}
+              stars={topicStars(ownResults, topic.id)}
+              finishedSets={Array.from({ length: SETS_PER_TOPIC }, (_, index) =>
+                Boolean(resultOf(ownResults, topic.id, index + 1)),
               )}
-              <View style={{ marginHorizontal: inset }}>
-                {step > 0 && (
-                  <PathBend width={width - 2 * inset} towards={side} />
-                )}
-                <TopicNode
-                  title={topic.title}
-                  picture={topic.picture}
-                  stars={topicStars(results, topic.id)}
-                  finishedSets={Array.from(
-                    { length: SETS_PER_TOPIC },
-                    (_, index) =>
-                      Boolean(resultOf(results, topic.id, index + 1)),
-                  )}
-                  suggested={topic.id === suggested}
-                  side={side}
-                  onPress={() =>
-                    navigation.dispatch(
-                      CommonActions.navigate('Topic', { topicId: topic.id }),
-                    )
-                  }
-                />
-              </View>
-            </View>
+              suggested={topic.id === suggested}
+              onLayout={topic.id === last ? scrollOnce : undefined}
+            />
           );
         })}
     </Screen>

@@ -16,10 +16,9 @@ import { parseBlocks } from '../content/blocks';
 import { setsOf } from '../content/catalogue';
 import { strategyById, topicById, type TopicId } from '../content/topics';
 import { resultOf } from '../rules/stars';
-import { useProgressQuery } from '../store';
 import { colors } from '../theme';
-import { useChild } from './parts/ChildContext';
 import ScreenHelp from './parts/ScreenHelp';
+import useChildProgress from './parts/useChildProgress';
 
 export default function TopicScreen({
   route,
@@ -27,7 +26,7 @@ export default function TopicScreen({
   const { topicId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: progress, isError, refetch } = useProgressQuery(useChild().id);
+  const { progress, isError, refetch } = useChildProgress();
   const { title, strategyId, sample, hintText } = topicById[topicId];
 
   return (
