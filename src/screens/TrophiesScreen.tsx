@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, Screen, TrophyCard } from '../components';
 import { trophies } from '../content/trophies';
-import { useProgressQuery } from '../store';
 import { colors } from '../theme';
-import { useChild } from './parts/ChildContext';
 import ReadFault from './parts/ReadFault';
 import ScreenHelp from './parts/ScreenHelp';
+import useChildProgress from './parts/useChildProgress';
 
 export default function TrophiesScreen() {
   const { t } = useTranslation();
-  const progress = useProgressQuery(useChild().id);
-  const awards = progress.data?.awards;
+  const query = useChildProgress();
+  const awards = query.progress?.awards;
   const earned = trophies.filter(({ id }) =>
     awards?.some(award => award.trophyId === id),
   );
@@ -29,7 +28,7 @@ export default function TrophiesScreen() {
         </>
       }
     >
-      <ReadFault query={progress} />
+      <ReadFault query={query} />
       {awards && (
         <>
           <Label color={colors.quiet}>

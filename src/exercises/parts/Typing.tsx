@@ -5,7 +5,6 @@ import { Label, LetterKeyboard, useFrame } from '../../components';
 import { typed, wordAroundGap } from '../../rules/typing';
 import { colors, fittingSize } from '../../theme';
 import AnswerBox from './AnswerBox';
-import DeferredUnmount from './DeferredUnmount';
 import markColors from './markColors';
 import type { ViewProps } from './types';
 
@@ -13,7 +12,13 @@ type Props = ViewProps<'listenWrite' | 'fillGap'>;
 
 const INSETS = 44;
 
-export default function Typing({ task, answer, state, onChange }: Props) {
+export default function Typing({
+  task,
+  answer,
+  state,
+  disabled,
+  onChange,
+}: Props) {
   const { t } = useTranslation();
   const { width, wordSize } = useFrame();
   const onKey = useCallback(
@@ -51,15 +56,19 @@ export default function Typing({ task, answer, state, onChange }: Props) {
           {end}
         </Label>
       </AnswerBox>
-      <DeferredUnmount hidden={isSolved}>
-        <LetterKeyboard onKey={onKey} />
-      </DeferredUnmount>
+      {/* Hidden at once; the slower unmount waits for the deferred `disabled`. */}
+      {!disabled && (
+        <View style={isSolved && styles.hidden}>
+          <LetterKeyboard onKey={onKey} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   board: { flexGrow: 1, justifyContent: 'space-between', gap: 4 },
+  hidden: { display: 'none' },
   // It lies flat, as an upright caret would read as an l.
   caret: {
     width: 18,
